@@ -1,0 +1,5 @@
+export * from './boundingBox';
+export * from './declination';
+export * from './geometry';
+export * from './greatCircle';
+export * from './position';
