@@ -3,3 +3,4 @@ export * from './declination';
 export * from './geometry';
 export * from './greatCircle';
 export * from './position';
+export * from './legCrossings';
