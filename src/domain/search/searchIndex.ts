@@ -1,0 +1,90 @@
+import type {Aerodrome, NavPoint, Zone} from '@/generated';
+
+import {
+  type SearchItem,
+  createAerodromeItem,
+  createNavPointItem,
+  createZoneItem,
+} from './searchItem';
+
+export const MIN_QUERY_LENGTH = 2;
+
+export interface SearchSources {
+  aerodromes: readonly Aerodrome[];
+  /** Published points and user points. */
+  navPoints: readonly NavPoint[];
+  zones: readonly Zone[];
+}
+
+export interface SearchIndex {
+  /** In default order: see `getSortKey`. */
+  items: SearchItem[];
+  /** Items by the first `MIN_QUERY_LENGTH` characters of each key. */
+  itemsByPrefix: Map<string, SearchItem[]>;
+}
+
+function getKindRank(item: SearchItem): number {
+  if (item.kind === 'aerodrome') {
+    const {icao, country} = item.aerodrome;
+    return (country === 'PL' ? 0 : 2) + (icao === null ? 1 : 0);
+  }
+  return item.kind === 'navPoint' ? 4 : 5;
+}
+
+/** Polish aerodromes first; numbers in numeric order, so 2B precedes 10A. */
+function getSortKey(item: SearchItem): string {
+  const paddedKey = item.exactKeys[0].replace(/\d+/g, digits =>
+    digits.padStart(4, '0'),
+  );
+  return `${getKindRank(item)}${paddedKey}`;
+}
+
+function createItems({
+  aerodromes,
+  navPoints,
+  zones,
+}: SearchSources): SearchItem[] {
+  const aerodromesById = new Map(aerodromes.map(item => [item.id, item]));
+  const aerodromesByIcao = new Map(aerodromes.map(item => [item.icao, item]));
+  return [
+    ...aerodromes.map(createAerodromeItem),
+    ...navPoints.map(navPoint =>
+      createNavPointItem(
+        navPoint,
+        navPoint.aerodromeIds.flatMap(id => aerodromesById.get(id) ?? []),
+      ),
+    ),
+    ...zones.map(zone => {
+      const icao = /\bEP[A-Z]{2}\b/.exec(zone.name)?.[0] ?? '';
+      return createZoneItem(zone, aerodromesByIcao.get(icao) ?? null);
+    }),
+  ];
+}
+
+export function buildSearchIndex(sources: SearchSources): SearchIndex {
+  const items = createItems(sources)
+    .map(item => ({item, sortKey: getSortKey(item)}))
+    .sort(
+      (a, b) => Number(a.sortKey > b.sortKey) - Number(a.sortKey < b.sortKey),
+    )
+    .map(({item}) => item);
+
+  const itemsByPrefix = new Map<string, SearchItem[]>();
+  for (const item of items) {
+    for (const key of item.keys) {
+      const prefix = key.slice(0, MIN_QUERY_LENGTH);
+      const bucket = itemsByPrefix.get(prefix);
+      if (!bucket) {
+        itemsByPrefix.set(prefix, [item]);
+      } else if (bucket[bucket.length - 1] !== item) {
+        bucket.push(item);
+      }
+    }
+  }
+  return {items, itemsByPrefix};
+}
+
+/** Returns the items that can have a key starting with `key`. */
+export function getCandidates(index: SearchIndex, key: string): SearchItem[] {
+  return index.itemsByPrefix.get(key.slice(0, MIN_QUERY_LENGTH)) ?? [];
+}
