@@ -1,0 +1,3 @@
+export * from './extraOverlays';
+export * from './viewport';
+export * from './collisionGrid';

@@ -1,0 +1,152 @@
+import {
+  getBoundingBox,
+  toDegrees,
+  toRadians,
+  type BoundingBox,
+  type Position,
+} from '@/domain/geo';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** In points; y grows downwards. */
+export interface ScreenPoint {
+  x: number;
+  y: number;
+}
+
+export interface EdgeInsets {
+  top: number;
+  right: number;
+  bottom: number;
+  left: number;
+}
+
+export interface MapCamera {
+  center: Position;
+  /** Web Mercator zoom: the world is 256 × 2^zoom points wide. */
+  zoom: number;
+  /** The true direction at the top of the screen. */
+  headingDeg: number;
+}
+
+export interface Viewport {
+  camera: MapCamera;
+  size: Size;
+}
+
+export const MIN_ZOOM = 4.5;
+export const MAX_ZOOM = 15;
+export const NO_INSETS: EdgeInsets = {top: 0, right: 0, bottom: 0, left: 0};
+
+const WORLD_SIZE_PT = 256;
+const MIN_FIT_SIZE_PT = 80;
+
+/** Web Mercator coordinates at zoom 0; multiply by 2^zoom to get points. */
+export function toWorldPoint({lat, lon}: Position): ScreenPoint {
+  const mercatorY = Math.log(Math.tan(Math.PI / 4 + toRadians(lat) / 2));
+  return {
+    x: WORLD_SIZE_PT * (0.5 + lon / 360),
+    y: WORLD_SIZE_PT * (0.5 - mercatorY / (2 * Math.PI)),
+  };
+}
+
+export function fromWorldPoint({x, y}: ScreenPoint): Position {
+  const mercatorY = (0.5 - y / WORLD_SIZE_PT) * 2 * Math.PI;
+  return {
+    lat: toDegrees(Math.atan(Math.sinh(mercatorY))),
+    lon: (x / WORLD_SIZE_PT - 0.5) * 360,
+  };
+}
+
+/** Rotates clockwise on the screen. */
+export function rotatePoint(
+  {x, y}: ScreenPoint,
+  angleDeg: number,
+): ScreenPoint {
+  const sin = Math.sin(toRadians(angleDeg));
+  const cos = Math.cos(toRadians(angleDeg));
+  return {x: x * cos - y * sin, y: x * sin + y * cos};
+}
+
+export type Projection = (position: Position) => ScreenPoint;
+
+/** The returned points are relative to the top left corner of the view. */
+export function createProjection({camera, size}: Viewport): Projection {
+  const center = toWorldPoint(camera.center);
+  const xAxis = rotatePoint({x: 2 ** camera.zoom, y: 0}, -camera.headingDeg);
+  return position => {
+    const point = toWorldPoint(position);
+    const x = point.x - center.x;
+    const y = point.y - center.y;
+    return {
+      x: size.width / 2 + x * xAxis.x - y * xAxis.y,
+      y: size.height / 2 + x * xAxis.y + y * xAxis.x,
+    };
+  };
+}
+
+export function getPositionAt(
+  {camera, size}: Viewport,
+  point: ScreenPoint,
+): Position {
+  const center = toWorldPoint(camera.center);
+  const offset = rotatePoint(
+    {x: point.x - size.width / 2, y: point.y - size.height / 2},
+    camera.headingDeg,
+  );
+  const scale = 2 ** camera.zoom;
+  return fromWorldPoint({
+    x: center.x + offset.x / scale,
+    y: center.y + offset.y / scale,
+  });
+}
+
+export function getViewportBounds(
+  viewport: Viewport,
+  marginPt: number,
+): BoundingBox {
+  const right = viewport.size.width + marginPt;
+  const bottom = viewport.size.height + marginPt;
+  const corners = [
+    {x: -marginPt, y: -marginPt},
+    {x: right, y: -marginPt},
+    {x: right, y: bottom},
+    {x: -marginPt, y: bottom},
+  ];
+  return getBoundingBox(corners.map(corner => getPositionAt(viewport, corner)));
+}
+
+/** The size of `bounds` at zoom 0. */
+export function getWorldSize(bounds: BoundingBox): Size {
+  const topLeft = toWorldPoint({lat: bounds.north, lon: bounds.west});
+  const bottomRight = toWorldPoint({lat: bounds.south, lon: bounds.east});
+  return {width: bottomRight.x - topLeft.x, height: bottomRight.y - topLeft.y};
+}
+
+/** A north-up camera that centres `bounds` in the part of the view inside `insets`. */
+export function getCameraForBounds(
+  bounds: BoundingBox,
+  size: Size,
+  insets: EdgeInsets,
+  maxZoom: number,
+): MapCamera {
+  const topLeft = toWorldPoint({lat: bounds.north, lon: bounds.west});
+  const worldSize = getWorldSize(bounds);
+  const width = size.width - insets.left - insets.right;
+  const height = size.height - insets.top - insets.bottom;
+  const fitScale = Math.min(
+    Math.max(width, MIN_FIT_SIZE_PT) / worldSize.width,
+    Math.max(height, MIN_FIT_SIZE_PT) / worldSize.height,
+  );
+  const zoom = Math.max(MIN_ZOOM, Math.min(maxZoom, Math.log2(fitScale)));
+  const scale = 2 ** zoom;
+  const center = fromWorldPoint({
+    x: topLeft.x + (worldSize.width + (insets.right - insets.left) / scale) / 2,
+    y:
+      topLeft.y + (worldSize.height + (insets.bottom - insets.top) / scale) / 2,
+  });
+  return {center, zoom, headingDeg: 0};
+}
