@@ -1,0 +1,38 @@
+use std::sync::Arc;
+
+use utoipa::OpenApi;
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
+
+use crate::models;
+use crate::state::AppState;
+
+#[derive(OpenApi)]
+#[openapi(
+    info(
+        title = "Trawers API",
+        description = "Briefing data for VFR flights in Polish airspace."
+    ),
+    components(schemas(
+        models::ErrorResponse,
+        models::ZonesResponse,
+        models::ActivationsResponse,
+        models::AerodromesResponse,
+        models::NavPointsResponse,
+        models::TerrainResponse,
+        models::WeatherResponse,
+        models::SigmetsResponse,
+        models::GametsResponse,
+        models::SigwxResponse,
+        models::NotamsResponse,
+        models::AipResponse,
+        models::FuelResponse,
+    ))
+)]
+struct ApiDescription;
+
+pub fn build_routes() -> OpenApiRouter<Arc<AppState>> {
+    OpenApiRouter::with_openapi(ApiDescription::openapi())
+        .routes(routes!(super::health::get_health))
+        .routes(routes!(super::events::stream_events))
+}

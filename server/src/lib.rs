@@ -1,0 +1,14 @@
+//! The Trawers API: scheduled jobs copy provider data into PostgreSQL, and HTTP routes serve it.
+
+pub mod cache;
+pub mod config;
+pub mod db;
+pub mod encoding;
+pub mod http;
+pub mod jobs;
+pub mod models;
+pub mod notifications;
+pub mod providers;
+pub mod server;
+pub mod state;
+pub mod storage;

@@ -1,0 +1,31 @@
+//! The types of the HTTP API. `openapi.json` and the app's types are generated from them.
+
+mod aerodrome;
+mod aip;
+mod common;
+mod error;
+mod event;
+mod fuel;
+mod geometry;
+mod health;
+mod nav_point;
+mod notam;
+mod terrain;
+mod use_plan;
+mod weather;
+mod zone;
+
+pub use aerodrome::*;
+pub use aip::*;
+pub use common::*;
+pub use error::*;
+pub use event::*;
+pub use fuel::*;
+pub use geometry::*;
+pub use health::*;
+pub use nav_point::*;
+pub use notam::*;
+pub use terrain::*;
+pub use use_plan::*;
+pub use weather::*;
+pub use zone::*;

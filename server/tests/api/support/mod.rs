@@ -1,0 +1,7 @@
+mod app;
+mod datasets;
+mod failures;
+
+pub use app::*;
+pub use datasets::*;
+pub use failures::*;
