@@ -1,3 +1,4 @@
+import {MINUTE_MS} from '@/domain/airspace/timeWindow';
 import {
   getBearingDeg,
   getDistanceNm,
@@ -6,8 +7,6 @@ import {
 } from '@/domain/geo';
 
 import type {RoutePath, RoutePoint} from './route';
-
-const MS_PER_MINUTE = 60_000;
 
 /** Values are unrounded and have no wind correction. */
 export interface Leg {
@@ -45,7 +44,7 @@ export function calculateLegs(
     const courseTrueDeg = getBearingDeg(from, to);
     const midpoint = interpolatePosition(from, to, 0.5);
     const timeMin = (distanceNm / cruiseKt) * 60;
-    const endMs = startMs + timeMin * MS_PER_MINUTE;
+    const endMs = startMs + timeMin * MINUTE_MS;
     legs.push({
       index,
       from,

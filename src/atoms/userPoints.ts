@@ -1,0 +1,8 @@
+import {userPointSchema} from '@/domain/route/userPoint';
+
+import {createPersistedListAtom} from './persistedAtoms';
+
+export const userPointsAtom = createPersistedListAtom(
+  'userPoints',
+  userPointSchema,
+);
