@@ -1,0 +1,120 @@
+import {getDistanceNm} from '@/domain/geo';
+import type {Position} from '@/domain/geo';
+import type {Leg} from '@/domain/route/legs';
+import {findNearestLeg, getFlightWindow} from '@/domain/route/proximity';
+import type {Aerodrome, Notam} from '@/generated';
+
+import {isInEffectDuring} from './schedule';
+
+export const POLISH_FIR_CODE = 'EPWW';
+const RELEVANT_DISTANCE_NM = 5;
+
+export type NotamRelation =
+  /** Issued for one of the selected aerodromes. */
+  | {kind: 'AERODROME'}
+  /** Its Q-line circle is within 5 NM. `legIndex` is null when measured from an aerodrome. */
+  | {kind: 'NEARBY'; distanceNm: number; legIndex: number | null}
+  | {kind: 'FIR_WIDE'}
+  /** A NOTAM without a position, which cannot be ruled out. */
+  | {kind: 'UNLOCATED'}
+  /** Listed because nothing is filtered. */
+  | {kind: 'UNFILTERED'};
+
+export type RelevantNotam = {notam: Notam; relation: NotamRelation};
+
+type Proximity = {distanceNm: number; legIndex: number | null};
+
+/** The distinct ICAO codes of the route's aerodromes, in flight order. */
+export function listRouteIcaoCodes(
+  legs: readonly Leg[],
+  aerodromes: readonly Aerodrome[],
+): string[] {
+  const codes = legs
+    .flatMap(leg => [leg.from, leg.to])
+    .filter(point => point.refKind === 'AERODROME')
+    // The label keeps a route aerodrome in the check while the aerodrome list is unavailable.
+    .map(
+      point =>
+        aerodromes.find(({id}) => id === point.refId)?.icao ?? point.label,
+    )
+    .filter(code => /^[A-Z]{4}$/.test(code));
+  return Array.from(new Set(codes));
+}
+
+export function findRouteNotams(
+  notams: readonly Notam[],
+  legs: readonly Leg[],
+  icaoCodes: readonly string[],
+): RelevantNotam[] {
+  return findRelevantNotams(notams, icaoCodes, center => {
+    const nearest = findNearestLeg(center, legs);
+    return {
+      distanceNm: nearest?.distanceNm ?? Infinity,
+      legIndex: nearest?.leg.index ?? null,
+    };
+  });
+}
+
+export function findAerodromeNotams(
+  notams: readonly Notam[],
+  aerodrome: Position & Pick<Aerodrome, 'icao'>,
+): RelevantNotam[] {
+  return findRelevantNotams(
+    notams,
+    aerodrome.icao ? [aerodrome.icao] : [],
+    center => ({
+      distanceNm: getDistanceNm(center, aerodrome),
+      legIndex: null,
+    }),
+  );
+}
+
+export function listUnfilteredNotams(
+  notams: readonly Notam[],
+): RelevantNotam[] {
+  return notams.map(notam => ({
+    notam,
+    relation: {kind: notam.firWide ? 'FIR_WIDE' : 'UNFILTERED'},
+  }));
+}
+
+export function isDuringFlight(notam: Notam, legs: readonly Leg[]): boolean {
+  const flightWindow = getFlightWindow(legs);
+  return flightWindow !== null && isInEffectDuring(notam, flightWindow);
+}
+
+export function isAreaNotam(notam: Notam): boolean {
+  return notam.locations.includes(POLISH_FIR_CODE);
+}
+
+function findRelevantNotams(
+  notams: readonly Notam[],
+  icaoCodes: readonly string[],
+  getProximity: (center: Position) => Proximity,
+): RelevantNotam[] {
+  return notams.flatMap(notam => {
+    const relation = getRelation(notam, icaoCodes, getProximity);
+    return relation ? {notam, relation} : [];
+  });
+}
+
+function getRelation(
+  notam: Notam,
+  icaoCodes: readonly string[],
+  getProximity: (center: Position) => Proximity,
+): NotamRelation | null {
+  if (notam.locations.some(location => icaoCodes.includes(location))) {
+    return {kind: 'AERODROME'};
+  }
+  if (notam.firWide) {
+    return {kind: 'FIR_WIDE'};
+  }
+  if (!notam.qCircle) {
+    return {kind: 'UNLOCATED'};
+  }
+  const proximity = getProximity(notam.qCircle);
+  const distanceNm = Math.max(0, proximity.distanceNm - notam.qCircle.radiusNm);
+  return distanceNm <= RELEVANT_DISTANCE_NM
+    ? {kind: 'NEARBY', distanceNm, legIndex: proximity.legIndex}
+    : null;
+}
