@@ -1,5 +1,7 @@
 import {
+  getAngleDifferenceDeg,
   getBoundingBox,
+  NM_PER_DEGREE,
   toDegrees,
   toRadians,
   type BoundingBox,
@@ -73,19 +75,26 @@ export function rotatePoint(
 
 export type Projection = (position: Position) => ScreenPoint;
 
-/** The returned points are relative to the top left corner of the view. */
-export function createProjection({camera, size}: Viewport): Projection {
+/** Maps Web Mercator coordinates at zoom 0 to points from the top left corner of the view. */
+export function createWorldProjection({
+  camera,
+  size,
+}: Viewport): (worldPoint: ScreenPoint) => ScreenPoint {
   const center = toWorldPoint(camera.center);
   const xAxis = rotatePoint({x: 2 ** camera.zoom, y: 0}, -camera.headingDeg);
-  return position => {
-    const point = toWorldPoint(position);
-    const x = point.x - center.x;
-    const y = point.y - center.y;
+  return worldPoint => {
+    const x = worldPoint.x - center.x;
+    const y = worldPoint.y - center.y;
     return {
       x: size.width / 2 + x * xAxis.x - y * xAxis.y,
       y: size.height / 2 + x * xAxis.y + y * xAxis.x,
     };
   };
+}
+
+export function createProjection(viewport: Viewport): Projection {
+  const projectWorldPoint = createWorldProjection(viewport);
+  return position => projectWorldPoint(toWorldPoint(position));
 }
 
 export function getPositionAt(
@@ -149,4 +158,34 @@ export function getCameraForBounds(
       topLeft.y + (worldSize.height + (insets.bottom - insets.top) / scale) / 2,
   });
   return {center, zoom, headingDeg: 0};
+}
+
+/** The ground distance that one point of the screen covers at the camera's centre. */
+export function getNmPerPoint({center, zoom}: MapCamera): number {
+  return (
+    (360 * NM_PER_DEGREE * Math.cos(toRadians(center.lat))) /
+    (WORLD_SIZE_PT * 2 ** zoom)
+  );
+}
+
+const MAX_DRIFT_PT = 32;
+const MAX_ZOOM_DRIFT = 0.02;
+const MAX_HEADING_DRIFT_DEG = 12;
+
+/** Whether overlays built for `builtCamera` still fit `camera`, as after one second of flight. */
+export function isCameraNear(
+  builtCamera: MapCamera,
+  camera: MapCamera,
+): boolean {
+  const built = toWorldPoint(builtCamera.center);
+  const current = toWorldPoint(camera.center);
+  const driftPt =
+    Math.hypot(current.x - built.x, current.y - built.y) * 2 ** camera.zoom;
+  return (
+    driftPt <= MAX_DRIFT_PT &&
+    Math.abs(camera.zoom - builtCamera.zoom) <= MAX_ZOOM_DRIFT &&
+    Math.abs(
+      getAngleDifferenceDeg(builtCamera.headingDeg, camera.headingDeg),
+    ) <= MAX_HEADING_DRIFT_DEG
+  );
 }

@@ -1,0 +1,40 @@
+import type {ReactElement} from 'react';
+import Svg, {Rect, Text} from 'react-native-svg';
+
+import type {Size} from '@/domain/mapOverlays';
+import {FONT_FAMILIES} from '@/theme';
+
+/** Half the height of a capital letter, in em. */
+const BASELINE_OFFSET_EM = 0.355;
+
+interface Props {
+  text: string;
+  size: Size;
+  fontSize: number;
+  color: string;
+  backgroundColor: string;
+}
+
+/** Text on a rounded rectangle of a size that the label layout has fixed. */
+export function TagText({
+  text,
+  size,
+  fontSize,
+  color,
+  backgroundColor,
+}: Props): ReactElement {
+  return (
+    <Svg {...size}>
+      <Rect {...size} rx={size.height * 0.28} fill={backgroundColor} />
+      <Text
+        x={size.width / 2}
+        y={size.height / 2 + fontSize * BASELINE_OFFSET_EM}
+        textAnchor="middle"
+        fontFamily={FONT_FAMILIES.semibold}
+        fontSize={fontSize}
+        fill={color}>
+        {text}
+      </Text>
+    </Svg>
+  );
+}

@@ -1,0 +1,31 @@
+import type {ReactElement} from 'react';
+import Svg, {Path, Rect} from 'react-native-svg';
+
+import {SYMBOL_SIZE} from '@/domain/mapOverlays';
+import {useThemeColors} from '@/theme';
+
+export function FuelSymbol({
+  size = SYMBOL_SIZE,
+}: {
+  size?: number;
+}): ReactElement {
+  const colors = useThemeColors();
+  return (
+    <Svg width={size} height={size} viewBox="0 0 24 24">
+      <Rect width={24} height={24} rx={6} fill={colors.mapAerodrome} />
+      <Path
+        d="M5.5 19V6.5Q5.5 5 7 5H12.5Q14 5 14 6.5V19ZM7.6 7.2V10.6H11.9V7.2Z"
+        fill={colors.mapHalo}
+        fillRule="evenodd"
+      />
+      <Path
+        d="M14 13H15.6V16.6Q17.1 18.6 18.6 16.6V9.6L16.4 7.2"
+        fill="none"
+        stroke={colors.mapHalo}
+        strokeWidth={1.5}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
+}

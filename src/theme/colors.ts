@@ -1,0 +1,78 @@
+export const LIGHT_COLORS = {
+  foreground: '#14181F',
+  secondary: '#5F6979',
+  disabled: '#B4BBC7',
+  surface: '#FFFFFF',
+  background: '#F4F6F9',
+  border: '#EBEDF1',
+  outline: '#D5DAE2',
+  neutralTint: '#EEF0F4',
+  brand: '#0E5FD8',
+  brandTint: '#E8F1FE',
+  onBrand: '#FFFFFF',
+  route: '#D6189B',
+  onRoute: '#FFFFFF',
+  danger: '#BE1E2D',
+  dangerTint: '#FDEBEC',
+  caution: '#8F5A00',
+  cautionTint: '#FFF3D9',
+  success: '#0B7443',
+  successTint: '#E2F6EB',
+  // A panel is dark in both themes: the briefing header and Fly mode's data strips.
+  panel: '#14181F',
+  onPanel: '#FFFFFF',
+  onPanelSecondary: '#A9B2C1',
+  zoneControlled: '#2563C9',
+  zoneAerodrome: '#7A4FD0',
+  zoneReserved: '#DD6B12',
+  zoneReservedLabel: '#A84A00',
+  zoneRestricted: '#D92D3A',
+  zoneAdvisory: '#5B7068',
+  zoneInformation: '#2F8578',
+  mapAerodrome: '#1B3A78',
+  mapPoint: '#363F4E',
+  mapHalo: '#FFFFFF',
+};
+
+export type ColorToken = keyof typeof LIGHT_COLORS;
+export type ThemeColors = Record<ColorToken, string>;
+
+export const DARK_COLORS: ThemeColors = {
+  foreground: '#E8ECF2',
+  secondary: '#98A2B3',
+  disabled: '#4A5568',
+  surface: '#161C24',
+  background: '#0C1015',
+  border: '#263040',
+  outline: '#364256',
+  neutralTint: '#232C39',
+  brand: '#6AA5FF',
+  brandTint: '#172A47',
+  onBrand: '#08152B',
+  route: '#FF5CC8',
+  onRoute: '#26041B',
+  danger: '#FF8F96',
+  dangerTint: '#3D1A1F',
+  caution: '#FFCB66',
+  cautionTint: '#3A2C0C',
+  success: '#63D9A0',
+  successTint: '#123324',
+  panel: '#1D2530',
+  onPanel: '#F2F5F9',
+  onPanelSecondary: '#A9B2C1',
+  zoneControlled: '#6AA5FF',
+  zoneAerodrome: '#B197FC',
+  zoneReserved: '#FFA94D',
+  zoneReservedLabel: '#FFA94D',
+  zoneRestricted: '#FF7A82',
+  zoneAdvisory: '#9DB2AA',
+  zoneInformation: '#5CC2B2',
+  mapAerodrome: '#9CC2FF',
+  mapPoint: '#C3CBD8',
+  mapHalo: '#10151C',
+};
+
+/** `brandTint` becomes `--color-brand-tint`, which backs the class `bg-brand-tint`. */
+export function getColorVariableName(token: string): string {
+  return `--color-${token.replace(/[A-Z]/g, letter => `-${letter.toLowerCase()}`)}`;
+}
