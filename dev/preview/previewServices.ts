@@ -1,0 +1,35 @@
+import type {PlatformServices} from '@/platform/PlatformServices';
+
+import packageJson from '../../package.json';
+import PreviewMapView from './map/PreviewMapView';
+import {pickFile, saveFile} from './previewFileDialogs';
+import {previewFileStorage} from './previewFileStorage';
+import {previewLocation} from './previewLocation';
+
+const SECRET_KEY = 'preview.keychain';
+
+export const previewServices: PlatformServices = {
+  // `?api=ORIGIN` points one tab at another backend.
+  apiUrl:
+    new URLSearchParams(window.location.search).get('api') ??
+    process.env.API_URL!,
+  appVersion: packageJson.version,
+  MapView: PreviewMapView,
+  location: previewLocation,
+  fileStorage: previewFileStorage,
+  keychain: {
+    readSecret: async () => localStorage.getItem(SECRET_KEY),
+    writeSecret: async secret => localStorage.setItem(SECRET_KEY, secret),
+    removeSecret: async () => localStorage.removeItem(SECRET_KEY),
+  },
+  pickFile,
+  shareText: (title, text) =>
+    saveFile({name: `${title}.txt`, mimeType: 'text/plain', text}),
+  shareFile: saveFile,
+  setKeepAwake: isEnabled => {
+    document.body.dataset.keepAwake = String(isEnabled);
+  },
+  openSystemSettings: async () => {
+    document.body.dataset.systemSettingsOpened = 'true';
+  },
+};

@@ -1,0 +1,15 @@
+import type {AerodromesResponse} from '@/generated';
+import {zAerodromesResponse} from '@/generated/zod.gen';
+
+import {defineResource} from './resourceDefinition';
+import {useResource, type Resource} from './useResource';
+
+export const AERODROMES_RESOURCE = defineResource<AerodromesResponse>(
+  'aerodromes',
+  '/aerodromes',
+  zAerodromesResponse,
+);
+
+export function useAerodromes(): Resource<AerodromesResponse> {
+  return useResource(AERODROMES_RESOURCE);
+}

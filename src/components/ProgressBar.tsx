@@ -1,0 +1,27 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+export function ProgressBar({
+  fraction,
+  label,
+}: {
+  fraction: number;
+  label: string;
+}): ReactElement {
+  const percent = Math.round(fraction * 100);
+
+  return (
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      className="h-1.5 overflow-hidden rounded-full bg-neutral-tint">
+      <View
+        className="h-full rounded-full bg-brand"
+        style={{width: `${percent}%`}}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,35 @@
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type ScreenParams = {
+  Onboarding: undefined;
+  Map: undefined;
+  Fly: undefined;
+  Filters: undefined;
+  Search: undefined;
+  Planner: undefined;
+  RouteAirspace: undefined;
+  SavedRoutes: undefined;
+  Import: undefined;
+  Aircraft: undefined;
+  AircraftEditor: {aircraftId?: string} | undefined;
+  Briefing: undefined;
+  Weather: undefined;
+  Notam: undefined;
+  Aerodrome: {aerodromeId: string};
+  Aip: undefined;
+  Fuel: undefined;
+  FuelReport: {aerodromeId?: string} | undefined;
+  ErrorReport: {aerodromeId: string};
+  Feedback: undefined;
+  SignIn: undefined;
+  More: undefined;
+  Settings: undefined;
+  Legend: undefined;
+};
+
+export type ScreenProps<Name extends keyof ScreenParams> =
+  NativeStackScreenProps<ScreenParams, Name>;
+export type AppNavigation = NativeStackNavigationProp<ScreenParams>;

@@ -1,0 +1,39 @@
+import type {FileStorage} from './FileStorage';
+import type {LocationService} from './LocationService';
+import type {MapViewComponent} from './MapView';
+
+export interface PickedFile {
+  name: string;
+  sizeBytes: number;
+  readBytes(): Promise<Uint8Array>;
+}
+
+export interface SharedFile {
+  name: string;
+  mimeType: string;
+  text: string;
+}
+
+/** Holds the session token. */
+export interface Keychain {
+  readSecret(): Promise<string | null>;
+  writeSecret(secret: string): Promise<void>;
+  removeSecret(): Promise<void>;
+}
+
+/** Everything that needs a phone. The entry point hands an implementation to `App`. */
+export interface PlatformServices {
+  /** Origin of the Trawers server, without a trailing slash. */
+  apiUrl: string;
+  appVersion: string;
+  MapView: MapViewComponent;
+  location: LocationService;
+  fileStorage: FileStorage;
+  keychain: Keychain;
+  /** Resolves to `null` if the pilot cancels. */
+  pickFile(): Promise<PickedFile | null>;
+  shareText(title: string, text: string): Promise<void>;
+  shareFile(file: SharedFile): Promise<void>;
+  setKeepAwake(isEnabled: boolean): void;
+  openSystemSettings(): Promise<void>;
+}

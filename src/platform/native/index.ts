@@ -1,0 +1,30 @@
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
+import {Linking} from 'react-native';
+import {getVersion} from 'react-native-device-info';
+
+import type {PlatformServices} from '../PlatformServices';
+import {getApiUrl} from './getApiUrl';
+import {nativeFileStorage} from './nativeFileStorage';
+import {nativeKeychain} from './nativeKeychain';
+import {nativeLocation} from './nativeLocation';
+import NativeMapView from './NativeMapView';
+import {pickFile} from './pickFile';
+import {shareFile, shareText} from './share';
+
+export const nativeServices: PlatformServices = {
+  apiUrl: getApiUrl(),
+  appVersion: getVersion(),
+  MapView: NativeMapView,
+  location: nativeLocation,
+  fileStorage: nativeFileStorage,
+  keychain: nativeKeychain,
+  pickFile,
+  shareText,
+  shareFile,
+  setKeepAwake: isEnabled =>
+    isEnabled ? activateKeepAwake() : deactivateKeepAwake(),
+  openSystemSettings: () => Linking.openSettings(),
+};
