@@ -69,13 +69,11 @@ export function createAccountRoutes(state: FakeState): Router {
       const body = verifyRequestSchema.parse(request.body);
       const email = body.email.toLowerCase();
       if (state.signInCodes.get(email) !== body.code) {
-        response
-          .status(400)
-          .json({
-            code: 'INVALID_CODE',
-            message: 'The code is wrong or has expired.',
-            field: 'code',
-          });
+        response.status(400).json({
+          code: 'INVALID_CODE',
+          message: 'The code is wrong or has expired.',
+          field: 'code',
+        });
         return;
       }
       const account = accountsByEmail.get(email) ?? {

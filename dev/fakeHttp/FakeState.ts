@@ -1,6 +1,6 @@
 import {EventEmitter} from 'node:events';
 
-import {MS_PER_DAY, MS_PER_HOUR} from '@/domain/time';
+import {DAY_MS, HOUR_MS} from '@/domain/time';
 
 import {floorTime, getPlanStartMs} from '../sampleData/time';
 import {type Faults, NO_FAULTS} from './faults';
@@ -20,9 +20,9 @@ export class FakeState extends EventEmitter<{change: []}> {
    */
   getSampleTimeMs(nowMs: number = Date.now()): number {
     const expiryMs = Math.min(
-      this.sampleTimeMs + MS_PER_HOUR,
-      floorTime(this.sampleTimeMs, MS_PER_DAY) + MS_PER_DAY,
-      getPlanStartMs(this.sampleTimeMs) + MS_PER_DAY,
+      this.sampleTimeMs + HOUR_MS,
+      floorTime(this.sampleTimeMs, DAY_MS) + DAY_MS,
+      getPlanStartMs(this.sampleTimeMs) + DAY_MS,
     );
     if (nowMs >= expiryMs) {
       this.sampleTimeMs = nowMs;

@@ -41,13 +41,11 @@ const handleValidationError: ErrorRequestHandler = (
   }
   const [{path, message}] = error.issues;
   const field = path.join('.') || null;
-  response
-    .status(400)
-    .json({
-      code: 'VALIDATION_FAILED',
-      message: field ? `${field}: ${message}` : message,
-      field,
-    });
+  response.status(400).json({
+    code: 'VALIDATION_FAILED',
+    message: field ? `${field}: ${message}` : message,
+    field,
+  });
 };
 
 /** Serves `routes` behind CORS and the fault switches, beside the control routes under `/control`. */
@@ -58,13 +56,11 @@ export function createFakeApp(state: FakeState, routes: Router[]): Express {
     .use(createFaultMiddleware(() => state.faults))
     .use(routes)
     .use((request, response) => {
-      response
-        .status(404)
-        .json({
-          code: 'NOT_FOUND',
-          message: `No route for ${request.path}`,
-          field: null,
-        });
+      response.status(404).json({
+        code: 'NOT_FOUND',
+        message: `No route for ${request.path}`,
+        field: null,
+      });
     })
     .use(handleValidationError);
 }

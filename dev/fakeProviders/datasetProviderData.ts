@@ -1,7 +1,7 @@
 import {existsSync, readdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
 
-import {MS_PER_DAY} from '@/domain/time';
+import {DAY_MS} from '@/domain/time';
 import type {PlanType, WeatherReport, WeatherReportKind} from '@/generated';
 
 import type {AipAerodrome} from '../sampleData/aip';
@@ -128,7 +128,7 @@ export function loadDatasetProviderData(directory: string): ProviderData {
       notamRows.map(row =>
         shiftNotamRow(
           row,
-          floorTime(sampleTimeMs - recordedNotamDayMs, MS_PER_DAY),
+          floorTime(sampleTimeMs - recordedNotamDayMs, DAY_MS),
         ),
       ),
     aipAerodromes: readJson<{rows: ChartIndexRow[]}>(

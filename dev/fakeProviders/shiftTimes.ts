@@ -1,4 +1,4 @@
-import {MS_PER_DAY, MS_PER_HOUR} from '@/domain/time';
+import {DAY_MS, HOUR_MS} from '@/domain/time';
 import type {WeatherReport} from '@/generated';
 
 import {floorTime, formatDayTime, formatIso} from '../sampleData/time';
@@ -14,18 +14,19 @@ function shiftDayHour(
   issuedMs: number,
   shiftMs: number,
 ): string {
-  const firstDayMs = floorTime(issuedMs, MS_PER_DAY) - MS_PER_DAY;
+  const firstDayMs = floorTime(issuedMs, DAY_MS) - DAY_MS;
   const dayMs = [0, 1, 2, 3]
-    .map(dayCount => firstDayMs + dayCount * MS_PER_DAY)
+    .map(dayCount => firstDayMs + dayCount * DAY_MS)
     .find(
       candidateMs =>
         new Date(candidateMs).getUTCDate() === Number(dayHour.slice(0, 2)),
     );
   return dayMs === undefined
     ? dayHour
-    : formatDayTime(
-        dayMs + Number(dayHour.slice(2)) * MS_PER_HOUR + shiftMs,
-      ).slice(0, 4);
+    : formatDayTime(dayMs + Number(dayHour.slice(2)) * HOUR_MS + shiftMs).slice(
+        0,
+        4,
+      );
 }
 
 /** Moves a report, and the times in its text, by whole hours into the hour before `nowMs`. */
@@ -34,7 +35,7 @@ export function shiftReport(
   nowMs: number,
 ): WeatherReport {
   const issuedMs = Date.parse(report.issuedUtc);
-  const shiftMs = floorTime(nowMs - issuedMs, MS_PER_HOUR);
+  const shiftMs = floorTime(nowMs - issuedMs, HOUR_MS);
   return {
     ...report,
     issuedUtc: formatIso(issuedMs + shiftMs),

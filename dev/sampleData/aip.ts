@@ -1,4 +1,4 @@
-import {MS_PER_DAY} from '@/domain/time';
+import {DAY_MS} from '@/domain/time';
 import type {Aerodrome, AipVolumeKind} from '@/generated';
 
 import {AERODROMES} from './aerodromes';
@@ -20,7 +20,7 @@ export interface AipIssue {
 export const AIP_VOLUME_KINDS: AipVolumeKind[] = ['IFR', 'VFR', 'MIL'];
 
 const FIRST_CYCLE_MS = Date.UTC(2020, 0, 2);
-const CYCLE_MS = 28 * MS_PER_DAY;
+const CYCLE_MS = 28 * DAY_MS;
 
 /** The issue of the AIRAC cycle that covers `nowMs`. */
 export function getAipIssue(kind: AipVolumeKind, nowMs: number): AipIssue {

@@ -1,4 +1,4 @@
-import {MS_PER_DAY, MS_PER_HOUR} from '@/domain/time';
+import {DAY_MS, HOUR_MS} from '@/domain/time';
 import type {FuelPoint, FuelSource, FuelType} from '@/generated';
 
 import {getAerodrome} from './aerodromes';
@@ -32,8 +32,7 @@ export function createFuelPoints(nowMs: number): FuelPoint[] {
   return STATION_ROWS.flatMap(([source, aerodromes, fuels, note]) =>
     aerodromes.map(getAerodrome).map(({id, icao}, index): FuelPoint => {
       const updatedMs =
-        floorTime(nowMs, MS_PER_HOUR) -
-        (icao === 'EPRP' ? 9 * MS_PER_DAY : MS_PER_HOUR);
+        floorTime(nowMs, HOUR_MS) - (icao === 'EPRP' ? 9 * DAY_MS : HOUR_MS);
       return {
         id: `${source.toLowerCase()}-${id}`,
         aerodromeId: id,

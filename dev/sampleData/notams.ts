@@ -1,4 +1,4 @@
-import {MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE} from '@/domain/time';
+import {DAY_MS, HOUR_MS, MINUTE_MS} from '@/domain/time';
 import type {Notam, Period} from '@/generated';
 
 import {getAerodromePoint} from './aerodromes';
@@ -12,17 +12,17 @@ function getValidityMs(
   {start}: NotamRow,
   nowMs: number,
 ): [fromMs: number, toMs: number] {
-  const todayMs = floorTime(nowMs, MS_PER_DAY);
+  const todayMs = floorTime(nowMs, DAY_MS);
   if (start === 'laterToday') {
     const fromMs = Math.min(
-      floorTime(nowMs, MS_PER_HOUR) + 4 * MS_PER_HOUR,
-      todayMs + MS_PER_DAY - MS_PER_MINUTE,
+      floorTime(nowMs, HOUR_MS) + 4 * HOUR_MS,
+      todayMs + DAY_MS - MINUTE_MS,
     );
-    return [fromMs, fromMs + 5 * MS_PER_HOUR];
+    return [fromMs, fromMs + 5 * HOUR_MS];
   }
   return start === 'past'
-    ? [todayMs - 3 * MS_PER_DAY, todayMs + 9 * MS_PER_DAY]
-    : [todayMs + 2 * MS_PER_DAY, todayMs + 5 * MS_PER_DAY];
+    ? [todayMs - 3 * DAY_MS, todayMs + 9 * DAY_MS]
+    : [todayMs + 2 * DAY_MS, todayMs + 5 * DAY_MS];
 }
 
 function createDailyPeriods(
@@ -30,9 +30,9 @@ function createDailyPeriods(
   fromMs: number,
   toMs: number,
 ): Period[] {
-  return Array.from({length: (toMs - fromMs) / MS_PER_DAY}, (_, dayIndex) => ({
-    fromUtc: formatIso(fromMs + dayIndex * MS_PER_DAY + fromHour * MS_PER_HOUR),
-    toUtc: formatIso(fromMs + dayIndex * MS_PER_DAY + toHour * MS_PER_HOUR),
+  return Array.from({length: (toMs - fromMs) / DAY_MS}, (_, dayIndex) => ({
+    fromUtc: formatIso(fromMs + dayIndex * DAY_MS + fromHour * HOUR_MS),
+    toUtc: formatIso(fromMs + dayIndex * DAY_MS + toHour * HOUR_MS),
   }));
 }
 

@@ -1,4 +1,4 @@
-import {MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE} from '@/domain/time';
+import {DAY_MS, HOUR_MS, MINUTE_MS} from '@/domain/time';
 import type {Activation, PlanType, UsePlan, Zone} from '@/generated';
 
 import {SCENARIO} from './scenario';
@@ -70,11 +70,9 @@ function createRoutineReservations(
     }
     const isAllDay = fraction < 0.18;
     const fromMs =
-      planStartMs +
-      (isAllDay ? 0 : Math.floor(fraction * 1000) % 10) * MS_PER_HOUR;
+      planStartMs + (isAllDay ? 0 : Math.floor(fraction * 1000) % 10) * HOUR_MS;
     const toMs =
-      fromMs +
-      (isAllDay ? 24 : 3 + (Math.floor(fraction * 100) % 6)) * MS_PER_HOUR;
+      fromMs + (isAllDay ? 24 : 3 + (Math.floor(fraction * 100) % 6)) * HOUR_MS;
     const holder =
       type === 'ATZ'
         ? {unit: designator.slice(4), remarks: 'GLD PJE'}
@@ -87,20 +85,14 @@ function createScenarioReservation(
   nowMs: number,
   isAmended: boolean,
 ): Reservation {
-  const baseMs = floorTime(nowMs, 15 * MS_PER_MINUTE);
-  const fromMs = baseMs - MS_PER_HOUR;
+  const baseMs = floorTime(nowMs, 15 * MINUTE_MS);
+  const fromMs = baseMs - HOUR_MS;
   return isAmended
-    ? reserve(
-        SCENARIO.designator,
-        fromMs,
-        baseMs + 8 * MS_PER_HOUR,
-        'GND',
-        'FL095',
-      )
+    ? reserve(SCENARIO.designator, fromMs, baseMs + 8 * HOUR_MS, 'GND', 'FL095')
     : reserve(
         SCENARIO.designator,
         fromMs,
-        baseMs + 2.5 * MS_PER_HOUR,
+        baseMs + 2.5 * HOUR_MS,
         'GND',
         SCENARIO.upperFt,
       );
@@ -112,7 +104,7 @@ function createReservations(
   isAmended: boolean,
 ): Reservation[] {
   const todayMs = getPlanStartMs(nowMs);
-  const tomorrowMs = todayMs + MS_PER_DAY;
+  const tomorrowMs = todayMs + DAY_MS;
   // The scenario reservation can span 06:00Z, so the next AUP carries its remainder.
   const scenario = createScenarioReservation(
     nowMs,
@@ -123,8 +115,8 @@ function createReservations(
       scenario,
       reserve(
         SCENARIO.designator,
-        tomorrowMs + 9 * MS_PER_HOUR,
-        tomorrowMs + 12 * MS_PER_HOUR,
+        tomorrowMs + 9 * HOUR_MS,
+        tomorrowMs + 12 * HOUR_MS,
         5500,
         'FL095',
       ),
@@ -157,7 +149,7 @@ export function getPlanUpdateMs(
     amendedAtMs ??
     Math.max(
       getPlanStartMs(nowMs),
-      floorTime(nowMs, 15 * MS_PER_MINUTE) - 15 * MS_PER_MINUTE,
+      floorTime(nowMs, 15 * MINUTE_MS) - 15 * MINUTE_MS,
     )
   );
 }
@@ -172,8 +164,8 @@ export function createPlan(
   amendedAtMs: number | null = null,
 ): UsePlan {
   const todayMs = getPlanStartMs(nowMs);
-  const validFromMs = planType === 'NEXT_AUP' ? todayMs + MS_PER_DAY : todayMs;
-  const validToMs = validFromMs + MS_PER_DAY;
+  const validFromMs = planType === 'NEXT_AUP' ? todayMs + DAY_MS : todayMs;
+  const validToMs = validFromMs + DAY_MS;
   const activations = createReservations(planType, nowMs, amendedAtMs !== null)
     .filter(({fromMs, toMs}) => fromMs < validToMs && toMs > validFromMs)
     .map(({designator, fromMs, toMs, limits, unit, remarks}): Activation => ({
@@ -198,7 +190,7 @@ export function createPlan(
     validFromUtc: formatIso(validFromMs),
     validToUtc: formatIso(validToMs),
     updatedUtc: formatIso(
-      planType === 'AUP' ? todayMs - 15 * MS_PER_HOUR : updatedMs,
+      planType === 'AUP' ? todayMs - 15 * HOUR_MS : updatedMs,
     ),
     activations,
     zones: planType === 'NEXT_AUP' ? [] : [PLAN_ONLY_ZONE],

@@ -1,6 +1,6 @@
-import {MS_PER_DAY, MS_PER_HOUR} from '@/domain/time';
+import {DAY_MS, HOUR_MS} from '@/domain/time';
 
-const PLAN_START_OFFSET_MS = 6 * MS_PER_HOUR;
+const PLAN_START_OFFSET_MS = 6 * HOUR_MS;
 
 export function floorTime(timeMs: number, stepMs: number): number {
   return Math.floor(timeMs / stepMs) * stepMs;
@@ -9,7 +9,7 @@ export function floorTime(timeMs: number, stepMs: number): number {
 /** Start of the use plan (06:00Z to 06:00Z) that covers `timeMs`. */
 export function getPlanStartMs(timeMs: number): number {
   return (
-    floorTime(timeMs - PLAN_START_OFFSET_MS, MS_PER_DAY) + PLAN_START_OFFSET_MS
+    floorTime(timeMs - PLAN_START_OFFSET_MS, DAY_MS) + PLAN_START_OFFSET_MS
   );
 }
 

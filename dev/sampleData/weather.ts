@@ -1,4 +1,4 @@
-import {MS_PER_HOUR, MS_PER_MINUTE} from '@/domain/time';
+import {HOUR_MS, MINUTE_MS} from '@/domain/time';
 import type {
   Gamet,
   Sigmet,
@@ -39,7 +39,7 @@ function formatTafPeriod(
   toHour: number,
 ): string {
   return [fromHour, toHour]
-    .map(hour => formatDayTime(issuedMs + hour * MS_PER_HOUR).slice(0, 4))
+    .map(hour => formatDayTime(issuedMs + hour * HOUR_MS).slice(0, 4))
     .join('/');
 }
 
@@ -61,19 +61,19 @@ function createReport(
 
 /** EPZG's observation is two hours old, to show a stale report. */
 export function createMetars(nowMs: number): WeatherReport[] {
-  const issuedMs = floorTime(nowMs, 30 * MS_PER_MINUTE);
+  const issuedMs = floorTime(nowMs, 30 * MINUTE_MS);
   return STATION_ROWS.map(([station, metar]) =>
     createReport(
       'METAR',
       station,
-      station === 'EPZG' ? issuedMs - 2 * MS_PER_HOUR : issuedMs,
+      station === 'EPZG' ? issuedMs - 2 * HOUR_MS : issuedMs,
       metar,
     ),
   );
 }
 
 export function createTafs(nowMs: number): WeatherReport[] {
-  const startMs = floorTime(nowMs, 3 * MS_PER_HOUR);
+  const startMs = floorTime(nowMs, 3 * HOUR_MS);
   return STATION_ROWS.flatMap(([station, , taf]) => {
     if (!taf) {
       return [];
@@ -84,7 +84,7 @@ export function createTafs(nowMs: number): WeatherReport[] {
     return createReport(
       'TAF',
       station,
-      startMs - 30 * MS_PER_MINUTE,
+      startMs - 30 * MINUTE_MS,
       `${formatTafPeriod(startMs, 0, 24)} ${forecast}`,
     );
   });
@@ -94,8 +94,8 @@ export function createTafs(nowMs: number): WeatherReport[] {
 export const SIGMET_RING: LatLon[] = [[49.25, 19.5], [49.75, 19.25], [49.75, 21], [49.25, 21]];
 
 export function createSigmets(nowMs: number): Sigmet[] {
-  const fromMs = floorTime(nowMs, MS_PER_HOUR);
-  const toMs = fromMs + 4 * MS_PER_HOUR;
+  const fromMs = floorTime(nowMs, HOUR_MS);
+  const toMs = fromMs + 4 * HOUR_MS;
   return [
     {
       id: 'M01',
@@ -121,9 +121,8 @@ const GAMET_HAZARDS: Record<string, string> = {
 
 export function createGamets(nowMs: number): Gamet[] {
   // Periods start at 04, 10, 16 and 22 UTC.
-  const fromMs =
-    floorTime(nowMs - 4 * MS_PER_HOUR, 6 * MS_PER_HOUR) + 4 * MS_PER_HOUR;
-  const toMs = fromMs + 6 * MS_PER_HOUR;
+  const fromMs = floorTime(nowMs - 4 * HOUR_MS, 6 * HOUR_MS) + 4 * HOUR_MS;
+  const toMs = fromMs + 6 * HOUR_MS;
   return Object.entries(GAMET_HAZARDS).map(([area, hazards]) => ({
     area,
     raw: [
@@ -143,5 +142,5 @@ export function createGamets(nowMs: number): Gamet[] {
 
 /** A chart appears at 02, 08, 14 and 20 UTC, and is valid four hours later. */
 export function getChartValidMs(nowMs: number): number {
-  return floorTime(nowMs + 4 * MS_PER_HOUR, 6 * MS_PER_HOUR);
+  return floorTime(nowMs + 4 * HOUR_MS, 6 * HOUR_MS);
 }

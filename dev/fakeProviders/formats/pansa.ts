@@ -1,4 +1,4 @@
-import {MS_PER_DAY} from '@/domain/time';
+import {DAY_MS} from '@/domain/time';
 import type {Activation, AltitudeReference, UsePlan, Zone} from '@/generated';
 
 import {getPlanUpdateMs} from '../../sampleData/plans';
@@ -61,7 +61,7 @@ export function encodeConfiguration({
 }: PlanClock): object {
   const startMs = getPlanStartMs(sampleTimeMs);
   const [start, end, nextEnd] = [0, 1, 2].map(dayCount =>
-    formatPlanTime(startMs + dayCount * MS_PER_DAY),
+    formatPlanTime(startMs + dayCount * DAY_MS),
   );
   return {
     lastUpdate: formatPlanTime(getPlanUpdateMs(sampleTimeMs, amendedAtMs)),

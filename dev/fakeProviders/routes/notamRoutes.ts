@@ -40,12 +40,10 @@ export function createNotamRoutes(
           body.client_id !== clientId ||
           body.client_secret !== clientSecret
         ) {
-          response
-            .status(400)
-            .json({
-              error: 'invalid_client',
-              error_description: 'The client credentials are invalid',
-            });
+          response.status(400).json({
+            error: 'invalid_client',
+            error_description: 'The client credentials are invalid',
+          });
           return;
         }
         const token = randomUUID();
