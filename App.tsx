@@ -5,6 +5,7 @@ import {useState, type ReactElement} from 'react';
 import {createApiClient} from '@/api/apiClient';
 import {useAutomaticRefresh} from '@/api/useAutomaticRefresh';
 import {AppProviders} from '@/AppProviders';
+import {useTerrainDownload} from '@/hooks/useTerrainDownload';
 import {Navigation} from '@/navigation/Navigation';
 import type {PlatformServices} from '@/platform/PlatformServices';
 
@@ -26,5 +27,6 @@ export default function App({
 /** Work that continues on every screen. */
 function BackgroundTasks(): null {
   useAutomaticRefresh();
+  useTerrainDownload();
   return null;
 }

@@ -1,3 +1,5 @@
+import airspaceEn from './en/airspace';
+import airspacePl from './pl/airspace';
 import commonEn from './en/common';
 import commonPl from './pl/common';
 import aircraftEn from './en/aircraft';
@@ -11,12 +13,14 @@ import searchPl from './pl/search';
 export const resources = {
   en: {
     common: commonEn,
+    airspace: airspaceEn,
     aircraft: aircraftEn,
     planner: plannerEn,
     search: searchEn,
   },
   pl: {
     common: commonPl,
+    airspace: airspacePl,
     aircraft: aircraftPl,
     planner: plannerPl,
     search: searchPl,

@@ -1,12 +1,7 @@
+import {DAY_MS, HOUR_MS} from '@/domain/time';
 import type {Activation, PlanType, UsePlan, Zone} from '@/generated';
 
-import {
-  DAY_MS,
-  HOUR_MS,
-  overlapsWindow,
-  type TimeWindow,
-  toInstant,
-} from './timeWindow';
+import {overlapsWindow, type TimeWindow, toInstant} from './timeWindow';
 
 export type Reservation = Activation & TimeWindow;
 
@@ -199,4 +194,16 @@ export function getPlanView(option: PlanOption, window: TimeWindow): PlanView {
       toMs: Math.min(window.toMs, option.toMs - 1),
     },
   };
+}
+
+/** The latest time up to `nowMs` at which the plan options changed; they are the same for both times. */
+export function getLastPlanChangeMs(
+  plans: readonly Plan[],
+  nowMs: number,
+): number {
+  const boundariesMs = plans.flatMap(plan => [plan.fromMs, plan.toMs]);
+  return Math.max(
+    getPlanDay(nowMs).fromMs,
+    ...boundariesMs.filter(timeMs => timeMs <= nowMs),
+  );
 }

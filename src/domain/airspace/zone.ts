@@ -11,6 +11,7 @@ export type EntryRequirement =
   | 'CLEARANCE'
   | 'APPROVAL'
   | 'AVOID'
+  | 'PROHIBITED'
   | 'RADIO'
   | 'TRANSPONDER'
   | 'FLIGHT_PLAN'
@@ -27,7 +28,7 @@ const ENTRY_REQUIREMENTS: Record<ZoneType, EntryRequirement> = {
   TSA: 'AVOID',
   MRT: 'AVOID',
   D: 'AVOID',
-  P: 'AVOID',
+  P: 'PROHIBITED',
   RMZ: 'RADIO',
   TMZ: 'TRANSPONDER',
   ADIZ: 'FLIGHT_PLAN',
@@ -44,4 +45,15 @@ export function getEntryRequirement(zone: Zone): EntryRequirement {
 /** FIR and FIS sectors are information, never conflicts. */
 export function isInformationZone(zone: Zone): boolean {
   return zone.type === 'FIR' || zone.type === 'FIS';
+}
+
+/** Highest floor first, as the zones stack; FIS sectors and the FIR last. */
+export function sortZonesForSheet<T extends Zone>(zones: readonly T[]): T[] {
+  return [...zones].sort(
+    (first, second) =>
+      Number(isInformationZone(first)) - Number(isInformationZone(second)) ||
+      second.lowerFt - first.lowerFt ||
+      second.upperFt - first.upperFt ||
+      first.name.localeCompare(second.name),
+  );
 }

@@ -1,0 +1,103 @@
+import {useTranslation} from 'react-i18next';
+
+import {
+  type ActivityReason,
+  type AirspaceZone,
+  getEntryRequirement,
+  getPlanDay,
+  startsAtSurface,
+  type TimeWindow,
+  type VerticalLimits,
+  type ZoneValidity,
+  type ZoneVolume,
+} from '@/domain/airspace';
+import {useFormatters} from '@/hooks/useFormatters';
+import {useNow} from '@/hooks/useNow';
+
+export interface ZoneText {
+  /** `GND–2,500 ft` */
+  formatLimits(limits: VerticalLimits): string;
+  /** `08:00–16:00Z`, with dates outside the current plan day. */
+  formatPeriod(period: TimeWindow): string;
+  /** `Class D · ATC clearance required · Tower 123.255` */
+  describeZone(zone: AirspaceZone): string;
+  /** `untilMs` is the end of the time that was checked. */
+  describeReason(reason: ActivityReason, untilMs: number): string;
+  /** `Planned 08:00–16:00Z · up to 5,500 ft`; the band appears where it is not the zone's. */
+  describeVolume(
+    volume: ZoneVolume,
+    zone: AirspaceZone,
+    untilMs: number,
+  ): string;
+  describeValidity(validity: ZoneValidity, zone: AirspaceZone): string | null;
+}
+
+const ZONE_USES = [
+  'PARACHUTING',
+  'AEROBATICS',
+  'AEROCLUB',
+  'ULTRALIGHT',
+  'HANG_GLIDING',
+  'GLIDING',
+] as const;
+
+export function useZoneText(): ZoneText {
+  const {t} = useTranslation('airspace');
+  const {formatLimit, formatUtcRange, formatUtcDate, formatUtcDateTime} =
+    useFormatters();
+  const nowMs = useNow();
+  const today = getPlanDay(nowMs);
+
+  const text: ZoneText = {
+    formatLimits: ({lowerFt, lowerRef, upperFt, upperRef}) =>
+      `${formatLimit(lowerFt, lowerRef)}–${formatLimit(upperFt, upperRef)}`,
+    formatPeriod({fromMs, toMs}) {
+      const startDay = getPlanDay(fromMs);
+      if (toMs > startDay.toMs) {
+        return `${formatUtcDateTime(fromMs, nowMs)}–${formatUtcDateTime(toMs, nowMs)}`;
+      }
+      const range = formatUtcRange(fromMs, toMs);
+      return startDay.fromMs === today.fromMs
+        ? range
+        : `${formatUtcDate(fromMs, nowMs)} ${range}`;
+    },
+    describeZone(zone) {
+      const use = ZONE_USES.find(name => name === zone.activity);
+      const requirement = getEntryRequirement(zone);
+      return [
+        zone.class && t('class', {name: zone.class}),
+        use ? t(`use.${use}`) : zone.sourceTypeName,
+        requirement !== 'NONE' && t(`requirement.${requirement}`),
+        ...zone.frequencies.map(({label, mhz}) => `${label} ${mhz}`),
+      ]
+        .filter(Boolean)
+        .join(' · ');
+    },
+    describeReason: (reason, untilMs) =>
+      t(
+        `reason.${reason === 'NO_PLAN' && untilMs > today.toMs ? 'PLAN_NOT_PUBLISHED' : reason}`,
+      ),
+    describeVolume({limits, period, reservation, reason}, zone, untilMs) {
+      if (period === null) {
+        return text.describeReason(reason, untilMs);
+      }
+      const time = t(`period.${reservation?.status ?? 'NOTAM'}`, {
+        range: text.formatPeriod(period),
+      });
+      const band = text.formatLimits(limits);
+      if (band === text.formatLimits(zone)) {
+        return time;
+      }
+      return `${time} · ${startsAtSurface(limits) ? t('upTo', {upper: formatLimit(limits.upperFt, limits.upperRef)}) : band}`;
+    },
+    describeValidity(validity, {activeFromUtc}) {
+      if (validity === 'NOT_STARTED' && activeFromUtc !== null) {
+        return t('validity.NOT_STARTED', {
+          time: formatUtcDateTime(Date.parse(activeFromUtc), nowMs),
+        });
+      }
+      return validity === 'ENDED' ? t('validity.ENDED') : null;
+    },
+  };
+  return text;
+}

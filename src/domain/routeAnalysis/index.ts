@@ -1,0 +1,6 @@
+export * from './analyzeRoute';
+export * from './assessCrossing';
+export * from './crossingOrder';
+export * from './flightBands';
+export * from './legGeometry';
+export * from './terrainClearance';

@@ -1,0 +1,86 @@
+import {
+  findZoneCrossings,
+  isInformationZone,
+  type ZoneCrossing,
+  type ZoneIndex,
+} from '@/domain/airspace';
+import {getDistanceNm, mergeRanges, type Position} from '@/domain/geo';
+import {
+  calculateLegTerrain,
+  type LegTerrain,
+  type Terrain,
+} from '@/domain/terrain';
+
+export type LegEnds = {from: Position; to: Position};
+
+export type LegAirspace = {
+  /** Without FIR and FIS sectors. */
+  crossings: ZoneCrossing[];
+  fisCrossings: ZoneCrossing[];
+  /** There is no airspace data outside the FIR. */
+  leavesFir: boolean;
+};
+
+/** What depends on a leg's ends alone, and not on its altitude or time. */
+export type LegGeometry = {
+  /** null: the zones have never loaded. */
+  airspace: LegAirspace | null;
+  terrain: LegTerrain;
+};
+
+export type LegGeometryFinder = (
+  legs: readonly LegEnds[],
+  index: ZoneIndex | null,
+  terrain: Terrain,
+) => LegGeometry[];
+
+const FIR_TOLERANCE_NM = 0.1;
+
+export function findLegAirspace(
+  index: ZoneIndex,
+  {from, to}: LegEnds,
+): LegAirspace {
+  const crossings = findZoneCrossings(index, from, to);
+  const insideFirNm = mergeRanges(
+    crossings.filter(({zone}) => zone.type === 'FIR'),
+  ).reduce((sumNm, {entryNm, exitNm}) => sumNm + exitNm - entryNm, 0);
+  return {
+    crossings: crossings.filter(({zone}) => !isInformationZone(zone)),
+    fisCrossings: crossings.filter(({zone}) => zone.type === 'FIS'),
+    leavesFir: getDistanceNm(from, to) - insideFirNm > FIR_TOLERANCE_NM,
+  };
+}
+
+/** Keeps the values of the latest call's legs for as long as `source` is the same. */
+function createLegCache<Source, Value>(
+  calculateValue: (source: Source, leg: LegEnds) => Value,
+): (source: Source, legs: readonly LegEnds[]) => Value[] {
+  let cachedSource: Source | undefined;
+  let valuesByKey = new Map<string, Value>();
+  return (source, legs) => {
+    const previous = source === cachedSource ? valuesByKey : undefined;
+    cachedSource = source;
+    valuesByKey = new Map();
+    return legs.map(leg => {
+      const key = `${leg.from.lat},${leg.from.lon},${leg.to.lat},${leg.to.lon}`;
+      const value = previous?.get(key) ?? calculateValue(source, leg);
+      valuesByKey.set(key, value);
+      return value;
+    });
+  };
+}
+
+/** The returned function calculates only the legs whose ends changed since its last call. */
+export function createLegGeometryFinder(): LegGeometryFinder {
+  const getAirspaces = createLegCache(findLegAirspace);
+  const getTerrains = createLegCache((terrain: Terrain, {from, to}) =>
+    calculateLegTerrain(terrain, from, to),
+  );
+  return (legs, index, terrain) => {
+    const airspaces = index && getAirspaces(index, legs);
+    return getTerrains(terrain, legs).map((legTerrain, legIndex) => ({
+      airspace: airspaces?.[legIndex] ?? null,
+      terrain: legTerrain,
+    }));
+  };
+}

@@ -1,0 +1,3 @@
+export * from './corridor';
+export * from './legTerrain';
+export * from './terrain';

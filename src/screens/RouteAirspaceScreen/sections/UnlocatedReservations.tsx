@@ -1,0 +1,52 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useZoneText} from '@/components/airspace/useZoneText';
+import {Card} from '@/components/Card';
+import {ListRow} from '@/components/ListRow';
+import {Text} from '@/components/Text';
+import {
+  getReservationLimits,
+  type Reservation,
+  type VerticalLimits,
+} from '@/domain/airspace';
+
+const ALL_LEVELS: VerticalLimits = {
+  lowerFt: 0,
+  lowerRef: 'AGL',
+  upperFt: 99_900,
+  upperRef: 'FL',
+};
+
+/** Reservations that the use plan publishes without geometry. */
+export function UnlocatedReservations({
+  reservations,
+}: {
+  reservations: Reservation[];
+}): ReactElement | null {
+  const {t} = useTranslation('airspace');
+  const {formatLimits, formatPeriod} = useZoneText();
+
+  if (reservations.length === 0) {
+    return null;
+  }
+  return (
+    <Card className="pb-1">
+      <Text role="heading" className="font-bold text-lg">
+        {t('route.unlocated', {count: reservations.length})}
+      </Text>
+      <Text className="pb-3 text-sm text-secondary">
+        {t('route.unlocatedMessage')}
+      </Text>
+      {reservations.map((reservation, index) => (
+        <ListRow
+          key={index}
+          className="border-t border-border py-2"
+          title={reservation.designator}
+          subtitle={formatPeriod(reservation)}
+          value={formatLimits(getReservationLimits(reservation, ALL_LEVELS))}
+        />
+      ))}
+    </Card>
+  );
+}
