@@ -70,7 +70,7 @@ export function createAccountRoutes(state: FakeState): Router {
       const email = body.email.toLowerCase();
       if (state.signInCodes.get(email) !== body.code) {
         response.status(400).json({
-          code: 'INVALID_CODE',
+          code: 'invalid_code',
           message: 'The code is wrong or has expired.',
           field: 'code',
         });

@@ -42,7 +42,7 @@ const handleValidationError: ErrorRequestHandler = (
   const [{path, message}] = error.issues;
   const field = path.join('.') || null;
   response.status(400).json({
-    code: 'VALIDATION_FAILED',
+    code: 'invalid_field',
     message: field ? `${field}: ${message}` : message,
     field,
   });
@@ -57,7 +57,7 @@ export function createFakeApp(state: FakeState, routes: Router[]): Express {
     .use(routes)
     .use((request, response) => {
       response.status(404).json({
-        code: 'NOT_FOUND',
+        code: 'not_found',
         message: `No route for ${request.path}`,
         field: null,
       });

@@ -16,9 +16,9 @@ export type FaultsInput = z.input<typeof faultsSchema>;
 export const NO_FAULTS: Faults = faultsSchema.parse({});
 
 export const FAULT_BODIES = {
-  401: {code: 'UNAUTHORIZED', message: 'Sign in again.', field: null},
+  401: {code: 'unauthorized', message: 'Sign in again.', field: null},
   503: {
-    code: 'UNAVAILABLE',
+    code: 'unavailable',
     message: 'The service is unavailable.',
     field: null,
   },

@@ -1,0 +1,4 @@
+import {runMain} from '../stack/runMain';
+import {runServerTests} from '../stack/runServerTests';
+
+runMain(lifecycle => runServerTests(lifecycle, process.argv.slice(2)));

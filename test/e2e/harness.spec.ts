@@ -1,0 +1,43 @@
+import type {Page} from '@playwright/test';
+
+import {expect, test} from './fixtures';
+import {API_URL} from './harness/settings';
+
+// Other specs prove offline behaviour with these controls, so they must really cut the connection.
+
+function fetchHealthStatus(page: Page): Promise<number | 'failed'> {
+  return page.evaluate(
+    url =>
+      fetch(url).then(
+        response => response.status,
+        () => 'failed' as const,
+      ),
+    `${API_URL}/health`,
+  );
+}
+
+test('offline mode cuts the API and lasts through a restart', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.network.goOffline();
+  await app.restart();
+
+  expect(await fetchHealthStatus(page)).toBe('failed');
+  expect(await page.evaluate(() => navigator.onLine)).toBe(false);
+
+  await app.network.goOnline();
+
+  expect(await fetchHealthStatus(page)).toBe(200);
+  await expect.poll(() => page.evaluate(() => navigator.onLine)).toBe(true);
+});
+
+test('a fault affects one installation only', async ({app, secondApp}) => {
+  await app.open();
+  await secondApp.open();
+  await app.network.setFaults({status: 503});
+
+  expect(await fetchHealthStatus(app.page)).toBe(503);
+  expect(await fetchHealthStatus(secondApp.page)).toBe(200);
+});
