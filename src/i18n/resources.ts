@@ -8,11 +8,17 @@ import plannerEn from './en/planner';
 import plannerPl from './pl/planner';
 import searchEn from './en/search';
 import searchPl from './pl/search';
+import notamEn from './en/notam';
+import notamPl from './pl/notam';
+import weatherEn from './en/weather';
+import weatherPl from './pl/weather';
 
 /** One namespace per area of the app. */
 export const resources = {
   en: {
     common: commonEn,
+    notam: notamEn,
+    weather: weatherEn,
     airspace: airspaceEn,
     aircraft: aircraftEn,
     planner: plannerEn,
@@ -20,6 +26,8 @@ export const resources = {
   },
   pl: {
     common: commonPl,
+    notam: notamPl,
+    weather: weatherPl,
     airspace: airspacePl,
     aircraft: aircraftPl,
     planner: plannerPl,

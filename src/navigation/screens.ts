@@ -7,4 +7,9 @@ export const SCREEN_LOADERS: Partial<
   Record<keyof ScreenParams, () => ComponentType>
 > = {
   RouteAirspace: () => require('@/screens/RouteAirspaceScreen').default,
+  Planner: () => require('@/screens/PlannerScreen').default,
+  SavedRoutes: () => require('@/screens/SavedRoutesScreen').default,
+  Aircraft: () => require('@/screens/AircraftScreen').default,
+  AircraftEditor: () => require('@/screens/AircraftEditorScreen').default,
+  Search: () => require('@/screens/SearchScreen').default,
 };

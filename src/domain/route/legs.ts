@@ -1,4 +1,4 @@
-import {MINUTE_MS} from '@/domain/airspace/timeWindow';
+import {MINUTE_MS} from '@/domain/time';
 import {
   getBearingDeg,
   getDistanceNm,

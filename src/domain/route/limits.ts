@@ -18,3 +18,7 @@ export function isValidAltitude(altitudeFt: number): boolean {
 export function isValidCruiseSpeed(cruiseKt: number): boolean {
   return cruiseKt >= MIN_CRUISE_KT && cruiseKt <= MAX_CRUISE_KT;
 }
+
+export function clampAltitudeFt(altitudeFt: number): number {
+  return Math.min(MAX_ALTITUDE_FT, Math.max(MIN_ALTITUDE_FT, altitudeFt));
+}

@@ -23,3 +23,14 @@ export function resolvePerformance(
       route.altitudeFtOverride ?? aircraft?.defaultAltFt ?? DEFAULT_ALTITUDE_FT,
   };
 }
+
+/** The altitude that all legs share, or null when they differ. */
+export function getCommonAltitudeFt(
+  {legAltitudesFt}: Route,
+  defaultAltitudeFt: number,
+): number | null {
+  const [firstFt = defaultAltitudeFt] = legAltitudesFt;
+  return legAltitudesFt.every(altitudeFt => altitudeFt === firstFt)
+    ? firstFt
+    : null;
+}

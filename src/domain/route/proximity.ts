@@ -4,7 +4,7 @@ import type {TimeWindow} from '@/domain/airspace';
 
 import type {Leg} from './legs';
 
-export type LegProximity = {leg: Leg; distanceNm: number};
+export type LegProximity = {legIndex: number; distanceNm: number};
 
 /** From take-off to landing; null without legs. */
 export function getFlightWindow(legs: readonly Leg[]): TimeWindow | null {
@@ -13,16 +13,20 @@ export function getFlightWindow(legs: readonly Leg[]): TimeWindow | null {
     : {fromMs: legs[0].startMs, toMs: legs[legs.length - 1].endMs};
 }
 
-/** The earliest of the legs nearest to `position`; null without legs. */
+/** The earliest of the legs between `points` that are nearest to `position`; null without legs. */
 export function findNearestLeg(
   position: Position,
-  legs: readonly Leg[],
+  points: readonly Position[],
 ): LegProximity | null {
   let nearest: LegProximity | null = null;
-  for (const leg of legs) {
-    const distanceNm = getDistanceToLegNm(position, leg.from, leg.to);
+  for (let legIndex = 0; legIndex < points.length - 1; legIndex++) {
+    const distanceNm = getDistanceToLegNm(
+      position,
+      points[legIndex],
+      points[legIndex + 1],
+    );
     if (!nearest || distanceNm < nearest.distanceNm) {
-      nearest = {leg, distanceNm};
+      nearest = {legIndex, distanceNm};
     }
   }
   return nearest;

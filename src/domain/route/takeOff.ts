@@ -1,13 +1,17 @@
+import {MINUTE_MS, convertLocalClockToMs, getLocalClock} from '@/domain/time';
+
+const SELECTABLE_DAY_COUNT = 7;
+const SUGGESTION_STEP_MS = 30 * MINUTE_MS;
+
 export interface TakeOff {
   timeMs: number;
   /** `expired`: the saved time has passed, and `timeMs` is the current time. */
   kind: 'now' | 'planned' | 'expired';
 }
 
-export interface TimeOfDay {
-  hour: number;
-  minute: number;
-}
+export type TakeOffResult =
+  | {ok: true; timeMs: number}
+  | {ok: false; error: 'timeInvalid' | 'timeInPast' | 'timeSkipped'};
 
 export function resolveTakeOff(
   takeOffMs: number | null,
@@ -21,13 +25,45 @@ export function resolveTakeOff(
     : {timeMs: takeOffMs, kind: 'planned'};
 }
 
-/** Reads "09:00", "9.00", "0900", "900" or "9"; null for anything else. */
-export function parseTimeOfDay(text: string): TimeOfDay | null {
-  const fields = /^(\d{1,2})(?:[:., ]?(\d{2}))?(?: ?LT)?$/i.exec(text.trim());
+/** The planned time, or else the next half hour. */
+export function suggestTakeOffMs({kind, timeMs}: TakeOff): number {
+  return kind === 'planned'
+    ? timeMs
+    : (Math.floor(timeMs / SUGGESTION_STEP_MS) + 1) * SUGGESTION_STEP_MS;
+}
+
+/** Noon identifies a local day, because no clock change affects it. */
+export function getLocalNoonMs(timeMs: number, dayOffset = 0): number {
+  return convertLocalClockToMs(
+    getLocalClock(timeMs).startOf('day').add(dayOffset, 'day').hour(12),
+  );
+}
+
+export function listTakeOffDays(nowMs: number): number[] {
+  return Array.from({length: SELECTABLE_DAY_COUNT}, (_, dayOffset) =>
+    getLocalNoonMs(nowMs, dayOffset),
+  );
+}
+
+/** Reads "09:00", "9.00", "0900", "900" or "9" as local time on the day of `dayMs`. */
+export function parseTakeOff(
+  dayMs: number,
+  text: string,
+  nowMs: number,
+): TakeOffResult {
+  const fields = /^([01]?\d|2[0-3])(?:[:., ]?([0-5]\d))?(?: ?LT)?$/i.exec(
+    text.trim(),
+  );
   if (!fields) {
-    return null;
+    return {ok: false, error: 'timeInvalid'};
   }
-  const hour = Number(fields[1]);
-  const minute = Number(fields[2] ?? 0);
-  return hour < 24 && minute < 60 ? {hour, minute} : null;
+  const clock = getLocalClock(dayMs)
+    .startOf('day')
+    .hour(Number(fields[1]))
+    .minute(Number(fields[2] ?? 0));
+  const timeMs = convertLocalClockToMs(clock);
+  if (!getLocalClock(timeMs).isSame(clock)) {
+    return {ok: false, error: 'timeSkipped'};
+  }
+  return timeMs < nowMs ? {ok: false, error: 'timeInPast'} : {ok: true, timeMs};
 }

@@ -1,0 +1,57 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import type {ReactElement} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {z} from 'zod';
+
+import {nameSchema} from '@/domain/route/route';
+
+import {Button} from './Button';
+import {ValidatedTextField} from './ValidatedTextField';
+
+const formSchema = z.object({name: nameSchema});
+
+interface RouteNameFormProps {
+  initialName: string;
+  hint?: string;
+  onSave: (name: string) => void;
+  onSaveAsCopy?: (name: string) => void;
+}
+
+export function RouteNameForm({
+  initialName,
+  hint,
+  onSave,
+  onSaveAsCopy,
+}: RouteNameFormProps): ReactElement {
+  const {t} = useTranslation(['planner', 'common']);
+  const {control, handleSubmit} = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: {name: initialName},
+  });
+  const submitForm = handleSubmit(({name}) => onSave(name));
+  return (
+    <View className="gap-2">
+      <ValidatedTextField
+        control={control}
+        name="name"
+        label={t('save.name')}
+        hint={hint}
+        className="mb-2"
+        autoFocus
+        selectTextOnFocus
+        returnKeyType="done"
+        onSubmitEditing={() => submitForm()}
+      />
+      <Button label={t('common:save')} onPress={submitForm} />
+      {onSaveAsCopy && (
+        <Button
+          variant="secondary"
+          label={t('save.asCopy')}
+          onPress={handleSubmit(({name}) => onSaveAsCopy(name))}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,41 @@
+export default {
+  title: 'Search',
+  label: 'Zone, aerodrome or point',
+  categories: {AERODROME: 'Aerodromes', POINT: 'Points'},
+  recent: 'Recent',
+  clearRecent: 'Clear',
+  resultCount_one: '{{count}} result',
+  resultCount_other: '{{count}} results',
+  startTitle: 'Find it on the map',
+  startMessage:
+    'Type a name or a code, such as Kraków, EPWA or TSA 2, or pick a type above.',
+  noResultsTitle: 'Nothing found',
+  noResultsMessage: 'Check the spelling, or try the code or a shorter name.',
+  searchAllTypes: 'Search all types',
+  incomplete:
+    'Some data has not been downloaded yet, so results may be missing.',
+  coordinates: 'Coordinates',
+  otherZone: 'Other',
+  aerodromeKind: {
+    INTERNATIONAL: 'Airport',
+    CIVIL: 'Aerodrome',
+    MILITARY: 'Military aerodrome',
+    GLIDER: 'Gliding site',
+    ULTRALIGHT: 'Ultralight site',
+    LANDING_STRIP: 'Landing strip',
+    HELIPORT: 'Heliport',
+    WATER: 'Water aerodrome',
+    CLOSED: 'Closed aerodrome',
+  },
+  pointKind: {
+    VFR: 'VFR point',
+    IFR: 'IFR point',
+    NAVAID: 'Navaid',
+    USER: 'User point',
+  },
+  picker: {
+    placeholder: 'Code or name',
+    noMatch: 'No aerodrome matches “{{text}}”.',
+    dataMissing: 'Aerodromes have not been downloaded yet.',
+  },
+};

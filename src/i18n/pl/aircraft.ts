@@ -1,0 +1,28 @@
+export default {
+  title: 'Statki powietrzne',
+  add: 'Dodaj statek powietrzny',
+  edit: 'Edytuj statek powietrzny',
+  emptyTitle: 'Dodaj swój pierwszy statek powietrzny',
+  emptyMessage:
+    'Jego prędkość przelotowa i wysokość posłużą do obliczenia odcinków trasy.',
+  inUse: 'Wybrany',
+  registration: 'Znaki rejestracyjne',
+  registrationPlaceholder: 'SP-ABC',
+  type: 'Typ',
+  typePlaceholder: 'Cessna 152',
+  cruiseSpeed: 'Prędkość przelotowa',
+  cruiseSpeedHint: 'Od 40 do 250 kt',
+  defaultAltitude: 'Domyślna wysokość',
+  defaultAltitudeHint: 'Od 500 do 19 500 ft',
+  silhouette: 'Sylwetka',
+  silhouettes: {
+    'high-wing': 'Górnopłat',
+    'low-wing': 'Dolnopłat',
+    ultralight: 'Ultralekki',
+    helicopter: 'Śmigłowiec',
+    gyro: 'Wiatrakowiec',
+  },
+  delete: 'Usuń statek powietrzny',
+  deleteTitle: 'Usunąć {{registration}}?',
+  deleteMessage: 'Zaplanowane z nim trasy zachowają prędkość i wysokości.',
+};

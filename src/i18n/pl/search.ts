@@ -1,0 +1,42 @@
+export default {
+  title: 'Szukaj',
+  label: 'Strefa, lotnisko lub punkt',
+  categories: {AERODROME: 'Lotniska', POINT: 'Punkty'},
+  recent: 'Ostatnie',
+  clearRecent: 'Wyczyść',
+  resultCount_one: '{{count}} wynik',
+  resultCount_few: '{{count}} wyniki',
+  resultCount_many: '{{count}} wyników',
+  startTitle: 'Znajdź na mapie',
+  startMessage:
+    'Wpisz nazwę lub kod, np. Kraków, EPWA lub TSA 2, albo wybierz typ powyżej.',
+  noResultsTitle: 'Nic nie znaleziono',
+  noResultsMessage: 'Sprawdź pisownię albo wpisz kod lub krótszą nazwę.',
+  searchAllTypes: 'Szukaj we wszystkich typach',
+  incomplete:
+    'Część danych nie została jeszcze pobrana, więc wyniki mogą być niepełne.',
+  coordinates: 'Współrzędne',
+  otherZone: 'Inna',
+  aerodromeKind: {
+    INTERNATIONAL: 'Port lotniczy',
+    CIVIL: 'Lotnisko',
+    MILITARY: 'Lotnisko wojskowe',
+    GLIDER: 'Szybowisko',
+    ULTRALIGHT: 'Lądowisko ultralekkie',
+    LANDING_STRIP: 'Lądowisko',
+    HELIPORT: 'Lądowisko śmigłowcowe',
+    WATER: 'Lotnisko wodne',
+    CLOSED: 'Lotnisko zamknięte',
+  },
+  pointKind: {
+    VFR: 'Punkt VFR',
+    IFR: 'Punkt IFR',
+    NAVAID: 'Pomoc radionawigacyjna',
+    USER: 'Punkt użytkownika',
+  },
+  picker: {
+    placeholder: 'Kod lub nazwa',
+    noMatch: 'Nie znaleziono lotniska „{{text}}”.',
+    dataMissing: 'Lotniska nie zostały jeszcze pobrane.',
+  },
+};

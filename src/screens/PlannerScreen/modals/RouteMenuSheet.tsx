@@ -1,0 +1,54 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import FilePlus from 'lucide-react-native/icons/file-plus';
+import FileUp from 'lucide-react-native/icons/file-up';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useActiveRoute} from '@/hooks/useActiveRoute';
+import {useRouteEditor} from '@/hooks/useRouteEditor';
+import {ActionSheet, type SheetAction} from '@/modals/ActionSheet';
+import {useAppNavigation} from '@/navigation/useAppNavigation';
+
+export function RouteMenuSheet({onClose}: {onClose: () => void}): ReactElement {
+  const {t} = useTranslation('planner');
+  const navigation = useAppNavigation();
+  const {route, legs} = useActiveRoute();
+  const {applyEdit} = useRouteEditor();
+
+  const actions: SheetAction[] = [
+    {
+      label: t('menu.savedRoutes'),
+      icon: FolderOpen,
+      onPress: () => navigation.navigate('SavedRoutes'),
+    },
+    {
+      label: t('menu.import'),
+      icon: FileUp,
+      onPress: () => navigation.navigate('Import'),
+    },
+  ];
+  if (legs.length > 0) {
+    actions.push({
+      label: t('menu.reverse'),
+      icon: ArrowUpDown,
+      onPress: () => applyEdit({type: 'reverse'}),
+    });
+  }
+  if (route.points.length > 0) {
+    actions.push({
+      label: t('menu.clear'),
+      description: t('menu.clearDescription'),
+      icon: FilePlus,
+      onPress: () => applyEdit({type: 'clear'}),
+    });
+  }
+  return (
+    <ActionSheet
+      isVisible
+      title={t('menu.title')}
+      actions={actions}
+      onClose={onClose}
+    />
+  );
+}

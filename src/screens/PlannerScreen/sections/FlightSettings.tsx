@@ -1,0 +1,84 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Notice} from '@/components/Notice';
+import {Text} from '@/components/Text';
+import {getCommonAltitudeFt} from '@/domain/route/performance';
+import {getLocalNoonMs} from '@/domain/route/takeOff';
+import {useActiveRoute} from '@/hooks/useActiveRoute';
+import {useFormatters} from '@/hooks/useFormatters';
+import {useNow} from '@/hooks/useNow';
+
+import {SettingTile} from '../components/SettingTile';
+import type {OpenSheet} from '../plannerSheet';
+
+export function FlightSettings({
+  openSheet,
+}: {
+  openSheet: OpenSheet;
+}): ReactElement {
+  const {t} = useTranslation('planner');
+  const {formatSpeed, formatAltitude, formatLocalTime, formatLocalDay} =
+    useFormatters();
+  const {route, aircraft, cruiseKt, defaultAltitudeFt, takeOff} =
+    useActiveRoute();
+  const nowMs = useNow();
+  const commonAltitudeFt = getCommonAltitudeFt(route, defaultAltitudeFt);
+  const isToday = getLocalNoonMs(takeOff.timeMs) === getLocalNoonMs(nowMs);
+
+  return (
+    <View className="gap-2 px-4 pb-2">
+      <View className="flex-row flex-wrap gap-2">
+        <SettingTile
+          label={t('settings.aircraft')}
+          value={aircraft?.registration ?? t('settings.noAircraft')}
+          onPress={() => openSheet({name: 'aircraft'})}
+        />
+        <SettingTile
+          label={t('settings.speed')}
+          value={formatSpeed(cruiseKt)}
+          isOverridden={route.cruiseKtOverride !== null}
+          onPress={() => openSheet({name: 'overrides'})}
+        />
+        <SettingTile
+          label={t('settings.allLegs')}
+          value={
+            commonAltitudeFt === null
+              ? t('settings.mixed')
+              : formatAltitude(commonAltitudeFt)
+          }
+          onPress={() => openSheet({name: 'altitude', legIndex: null})}
+        />
+        <SettingTile
+          label={
+            isToday ? t('takeOff.title') : formatLocalDay(takeOff.timeMs, nowMs)
+          }
+          value={
+            takeOff.kind === 'planned'
+              ? formatLocalTime(takeOff.timeMs)
+              : t('takeOff.now')
+          }
+          onPress={() => openSheet({name: 'takeOff'})}
+        />
+      </View>
+      {aircraft === null && (
+        <Text className="text-sm text-secondary">
+          {t('defaultsNotice', {
+            speed: formatSpeed(cruiseKt),
+            altitude: formatAltitude(defaultAltitudeFt),
+          })}
+        </Text>
+      )}
+      {takeOff.kind === 'expired' && (
+        <Notice
+          message={t('takeOff.expired')}
+          action={{
+            label: t('takeOff.change'),
+            onPress: () => openSheet({name: 'takeOff'}),
+          }}
+        />
+      )}
+    </View>
+  );
+}
