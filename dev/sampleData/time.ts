@@ -1,6 +1,4 @@
-import {DAY_MS, HOUR_MS} from '@/domain/time';
-
-const PLAN_START_OFFSET_MS = 6 * HOUR_MS;
+import {getPlanDay} from '@/domain/airspace';
 
 export function floorTime(timeMs: number, stepMs: number): number {
   return Math.floor(timeMs / stepMs) * stepMs;
@@ -8,9 +6,7 @@ export function floorTime(timeMs: number, stepMs: number): number {
 
 /** Start of the use plan (06:00Z to 06:00Z) that covers `timeMs`. */
 export function getPlanStartMs(timeMs: number): number {
-  return (
-    floorTime(timeMs - PLAN_START_OFFSET_MS, DAY_MS) + PLAN_START_OFFSET_MS
-  );
+  return getPlanDay(timeMs).fromMs;
 }
 
 export function formatIso(timeMs: number): string {
