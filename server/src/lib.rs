@@ -3,6 +3,7 @@
 pub mod cache;
 pub mod config;
 pub mod db;
+pub mod designator;
 pub mod encoding;
 pub mod http;
 pub mod jobs;
@@ -12,3 +13,5 @@ pub mod providers;
 pub mod server;
 pub mod state;
 pub mod storage;
+pub mod terrain;
+pub mod use_plan;

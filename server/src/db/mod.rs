@@ -1,10 +1,17 @@
 //! SQL, as plain functions that take an executor.
 
+pub mod aerodromes;
+pub mod nav_points;
+pub mod ourairports;
 pub mod sources;
+pub mod terrain;
+pub mod use_plans;
+pub mod zones;
 
 use std::time::Duration;
 
 use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
+use sqlx::types::Json;
 use sqlx::{Connection, PgConnection, PgPool};
 
 use crate::server::StartError;
@@ -22,4 +29,8 @@ pub async fn connect_and_migrate(options: &PgConnectOptions) -> Result<PgPool, S
         .max_connections(MAX_CONNECTION_COUNT)
         .acquire_timeout(ACQUIRE_TIMEOUT)
         .connect_lazy_with(options.clone()))
+}
+
+fn unwrap_json_rows<T>(rows: Vec<Json<T>>) -> Vec<T> {
+    rows.into_iter().map(|Json(value)| value).collect()
 }

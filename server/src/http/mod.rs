@@ -1,12 +1,17 @@
 //! The HTTP API: one module per resource, and the router that joins them.
 
+mod activations;
+mod aerodromes;
 mod error;
 mod events;
 mod extract;
 mod files;
 mod health;
+mod nav_points;
 mod negotiation;
 mod routes;
+mod terrain;
+mod zones;
 
 use std::sync::Arc;
 use std::time::Duration;

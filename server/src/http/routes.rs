@@ -15,11 +15,6 @@ use crate::state::AppState;
     ),
     components(schemas(
         models::ErrorResponse,
-        models::ZonesResponse,
-        models::ActivationsResponse,
-        models::AerodromesResponse,
-        models::NavPointsResponse,
-        models::TerrainResponse,
         models::WeatherResponse,
         models::SigmetsResponse,
         models::GametsResponse,
@@ -33,6 +28,11 @@ struct ApiDescription;
 
 pub fn build_routes() -> OpenApiRouter<Arc<AppState>> {
     OpenApiRouter::with_openapi(ApiDescription::openapi())
+        .routes(routes!(super::zones::list_zones))
+        .routes(routes!(super::activations::list_activations))
+        .routes(routes!(super::aerodromes::list_aerodromes))
+        .routes(routes!(super::nav_points::list_nav_points))
+        .routes(routes!(super::terrain::list_terrain_tiles))
         .routes(routes!(super::health::get_health))
         .routes(routes!(super::events::stream_events))
 }

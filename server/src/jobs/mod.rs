@@ -1,9 +1,24 @@
 //! Scheduled jobs, one per file. Each copies one source into the database.
 
+pub mod import_terrain;
 mod job;
+pub mod refresh_aerodromes;
+pub mod refresh_nav_points;
+pub mod refresh_ourairports;
+pub mod refresh_use_plans;
+pub mod refresh_zones;
 mod runner;
 
 pub use job::{Job, JobError, ensure_plausible_count};
 pub use runner::{run_job, run_job_if_due, start_scheduler};
 
-pub const JOBS: &[&Job] = &[];
+pub const JOBS: &[&Job] = &[
+    &refresh_ourairports::JOB,
+    &refresh_aerodromes::JOB,
+    &refresh_zones::JOB,
+    &refresh_nav_points::JOB,
+    &refresh_use_plans::AUP_JOB,
+    &refresh_use_plans::UUP_JOB,
+    &refresh_use_plans::NEXT_AUP_JOB,
+    &import_terrain::JOB,
+];

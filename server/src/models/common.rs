@@ -16,3 +16,6 @@ pub enum AltitudeReference {
     Agl,
     Fl,
 }
+
+pub const SURFACE: (i32, AltitudeReference) = (0, AltitudeReference::Agl);
+pub const UNLIMITED: (i32, AltitudeReference) = (99_900, AltitudeReference::Fl);

@@ -26,6 +26,7 @@ pub struct NavPoint {
     /// For example `VOR-DME` or `NDB`.
     #[schema(required = true)]
     pub navaid_type: Option<String>,
+    /// With its unit, such as `113.450 MHz` or `375 kHz`.
     #[schema(required = true)]
     pub frequency: Option<String>,
 }

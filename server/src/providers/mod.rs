@@ -1,7 +1,12 @@
 //! One module per upstream service: its requests, and the conversion of its format to the models.
 
 mod client;
+pub mod geojson;
+pub mod openaip;
+pub mod ourairports;
+pub mod pansa;
 mod records;
+pub mod skadi;
 
 pub use client::{ProviderClient, ProviderError};
 pub use records::{convert_records, parse_records};
