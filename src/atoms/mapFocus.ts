@@ -7,6 +7,7 @@ export type MapFocus =
   | {kind: 'zone'; zoneId: string}
   | {kind: 'point'; position: Position; label: string}
   | {kind: 'geometry'; geometry: Geometry; label: string}
+  | {kind: 'ownPosition'; position: Position}
   | {kind: 'route'};
 
 /** What the Map screen centres and highlights. Each new object moves the camera once. */

@@ -14,6 +14,8 @@ const formSchema = z.object({name: nameSchema});
 
 interface RouteNameFormProps {
   initialName: string;
+  /** Defaults to the label of a route's name. */
+  label?: string;
   hint?: string;
   onSave: (name: string) => void;
   onSaveAsCopy?: (name: string) => void;
@@ -21,6 +23,7 @@ interface RouteNameFormProps {
 
 export function RouteNameForm({
   initialName,
+  label,
   hint,
   onSave,
   onSaveAsCopy,
@@ -36,7 +39,7 @@ export function RouteNameForm({
       <ValidatedTextField
         control={control}
         name="name"
-        label={t('save.name')}
+        label={label ?? t('save.name')}
         hint={hint}
         className="mb-2"
         autoFocus

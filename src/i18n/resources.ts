@@ -1,7 +1,19 @@
+import flightPlanEn from './en/flightPlan';
+import flightPlanPl from './pl/flightPlan';
 import airspaceEn from './en/airspace';
 import airspacePl from './pl/airspace';
 import commonEn from './en/common';
 import commonPl from './pl/common';
+import accountEn from './en/account';
+import accountPl from './pl/account';
+import fuelEn from './en/fuel';
+import fuelPl from './pl/fuel';
+import reportsEn from './en/reports';
+import reportsPl from './pl/reports';
+import settingsEn from './en/settings';
+import settingsPl from './pl/settings';
+import mapEn from './en/map';
+import mapPl from './pl/map';
 import aircraftEn from './en/aircraft';
 import aircraftPl from './pl/aircraft';
 import plannerEn from './en/planner';
@@ -17,6 +29,12 @@ import weatherPl from './pl/weather';
 export const resources = {
   en: {
     common: commonEn,
+    flightPlan: flightPlanEn,
+    account: accountEn,
+    fuel: fuelEn,
+    reports: reportsEn,
+    settings: settingsEn,
+    map: mapEn,
     notam: notamEn,
     weather: weatherEn,
     airspace: airspaceEn,
@@ -26,6 +44,12 @@ export const resources = {
   },
   pl: {
     common: commonPl,
+    flightPlan: flightPlanPl,
+    account: accountPl,
+    fuel: fuelPl,
+    reports: reportsPl,
+    settings: settingsPl,
+    map: mapPl,
     notam: notamPl,
     weather: weatherPl,
     airspace: airspacePl,

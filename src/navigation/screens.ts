@@ -6,10 +6,15 @@ import type {ScreenParams} from './screenParams';
 export const SCREEN_LOADERS: Partial<
   Record<keyof ScreenParams, () => ComponentType>
 > = {
+  Onboarding: () => require('@/screens/OnboardingScreen').default,
+  Map: () => require('@/screens/MapScreen').default,
+  Filters: () => require('@/screens/FiltersScreen').default,
   RouteAirspace: () => require('@/screens/RouteAirspaceScreen').default,
   Planner: () => require('@/screens/PlannerScreen').default,
   SavedRoutes: () => require('@/screens/SavedRoutesScreen').default,
   Aircraft: () => require('@/screens/AircraftScreen').default,
   AircraftEditor: () => require('@/screens/AircraftEditorScreen').default,
   Search: () => require('@/screens/SearchScreen').default,
+  Weather: () => require('@/screens/WeatherScreen').default,
+  Notam: () => require('@/screens/NotamScreen').default,
 };

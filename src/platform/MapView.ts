@@ -58,6 +58,7 @@ export interface MapViewHandle {
 
 export interface MapViewProps {
   ref?: Ref<MapViewHandle>;
+  /** Read once, on mount. */
   initialCamera: MapCamera;
   layers: readonly MapLayer[];
   isDark: boolean;

@@ -57,6 +57,7 @@ export default function PreviewMapView({
   const reportIdleCamera = useEffectEvent((camera: MapCamera) =>
     props.onCameraIdle?.(camera),
   );
+  const reportUserPan = useEffectEvent(() => props.onUserPan?.());
   useEffect(() => reportIdleCamera(idleCamera), [idleCamera]);
 
   useEffect(() => {
@@ -70,8 +71,10 @@ export default function PreviewMapView({
         setSize({width: contentRect.width, height: contentRect.height});
       }
     });
-    const handleMoveCamera = (event: Event): void =>
+    const handleMoveCamera = (event: Event): void => {
+      reportUserPan();
       moveCamera((event as CustomEvent<MapCamera>).detail, 0);
+    };
     observer.observe(element);
     element.addEventListener(MOVE_CAMERA_EVENT, handleMoveCamera);
     return () => {

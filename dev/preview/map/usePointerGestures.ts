@@ -17,6 +17,7 @@ interface Gesture {
   start: ScreenPoint;
   previous: ScreenPoint;
   state: 'PRESSED' | 'PANNING' | 'HANDLED';
+  isOnMarker: boolean;
   longPressTimer: ReturnType<typeof setTimeout>;
 }
 
@@ -32,6 +33,7 @@ export function usePointerGestures(
   props: MapViewProps,
 ): DOMAttributes<HTMLDivElement> {
   const gesture = useRef<Gesture | null>(null);
+  const isClickSuppressed = useRef(false);
   const recognizePress = usePressRecognizer(props);
 
   function endGesture(): Gesture | null {
@@ -44,10 +46,9 @@ export function usePointerGestures(
   return {
     onPointerDownCapture: event => {
       endGesture();
-      if (
-        !event.isPrimary ||
-        (event.target as Element).closest('[data-marker]')
-      ) {
+      isClickSuppressed.current = false;
+      const target = event.target as Element;
+      if (!event.isPrimary || target.closest('.leaflet-marker-draggable')) {
         return;
       }
       const start = getPoint(event);
@@ -55,6 +56,7 @@ export function usePointerGestures(
         start,
         previous: start,
         state: 'PRESSED',
+        isOnMarker: target.closest('[data-marker]') !== null,
         longPressTimer: setTimeout(() => {
           current.state = 'HANDLED';
           props.onLongPress?.(getPositionAt(getViewport(), start));
@@ -89,10 +91,17 @@ export function usePointerGestures(
     },
     onPointerUpCapture: () => {
       const ended = endGesture();
-      if (ended?.state === 'PRESSED') {
+      isClickSuppressed.current = ended !== null && ended.state !== 'PRESSED';
+      if (ended?.state === 'PRESSED' && !ended.isOnMarker) {
         recognizePress(getPositionAt(getViewport(), ended.start), ended.start);
       }
     },
+    onClickCapture: event => {
+      if (isClickSuppressed.current) {
+        event.stopPropagation();
+      }
+    },
+    onWheelCapture: () => props.onUserPan?.(),
     onPointerCancel: endGesture,
     onPointerLeave: endGesture,
     onContextMenu: event => event.preventDefault(),

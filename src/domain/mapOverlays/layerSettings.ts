@@ -1,5 +1,6 @@
 import {z} from 'zod';
 
+import {parseAltitudeFt} from '@/domain/coordinates/parseQuantity';
 import type {Zone, ZoneType} from '@/generated';
 
 /** Every zone type, in the order of the Filters screen. */
@@ -61,4 +62,28 @@ export function isZoneFilteredOut(
     settings.hiddenZoneTypes.includes(zone.type) ||
     (settings.ceilingFt !== null && zone.lowerFt > settings.ceilingFt)
   );
+}
+
+const MAX_CEILING_FT = 66_000;
+
+/** Blank text gives a `ceilingFt` of `null`; text that is no valid ceiling gives `null`. */
+export function parseCeiling(
+  text: string,
+): Pick<LayerSettings, 'ceilingFt'> | null {
+  if (text.trim() === '') {
+    return {ceilingFt: null};
+  }
+  const ceilingFt = parseAltitudeFt(text);
+  return ceilingFt !== null && ceilingFt >= 0 && ceilingFt <= MAX_CEILING_FT
+    ? {ceilingFt}
+    : null;
+}
+
+export function setLayerVisibility<Layer>(
+  hiddenLayers: readonly Layer[],
+  layer: Layer,
+  isVisible: boolean,
+): Layer[] {
+  const otherLayers = hiddenLayers.filter(hiddenLayer => hiddenLayer !== layer);
+  return isVisible ? otherLayers : [...otherLayers, layer];
 }

@@ -43,6 +43,18 @@ export const MIN_ZOOM = 4.5;
 export const MAX_ZOOM = 15;
 export const NO_INSETS: EdgeInsets = {top: 0, right: 0, bottom: 0, left: 0};
 
+export const POLAND_BOUNDS: BoundingBox = {
+  south: 49,
+  west: 14,
+  north: 54.9,
+  east: 24.2,
+};
+export const POLAND_CAMERA: MapCamera = {
+  center: {lat: 52, lon: 19.1},
+  zoom: 5.7,
+  headingDeg: 0,
+};
+
 const WORLD_SIZE_PT = 256;
 const MIN_FIT_SIZE_PT = 80;
 

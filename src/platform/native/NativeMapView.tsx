@@ -1,4 +1,4 @@
-import {useImperativeHandle, useRef, type ReactElement} from 'react';
+import {useImperativeHandle, useRef, useState, type ReactElement} from 'react';
 import {Platform, StyleSheet} from 'react-native';
 import MapView, {PROVIDER_GOOGLE, type MapPressEvent} from 'react-native-maps';
 
@@ -18,7 +18,8 @@ export default function NativeMapView({
   ref,
   ...props
 }: MapViewProps): ReactElement {
-  const {initialCamera, attributionInset = 0} = props;
+  const {attributionInset = 0} = props;
+  const [initialCamera] = useState(props.initialCamera);
   const map = useRef<MapView>(null);
   const isReady = useRef(false);
   const idleCamera = useRef(initialCamera);

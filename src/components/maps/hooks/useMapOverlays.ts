@@ -1,0 +1,115 @@
+import {useAtomValue} from 'jotai';
+import {useMemo} from 'react';
+
+import {useAerodromes} from '@/api/useAerodromes';
+import {useNavPoints} from '@/api/useNavPoints';
+import {mapLayersAtom} from '@/atoms/mapLayers';
+import {userPointsAtom} from '@/atoms/userPoints';
+import type {PlanView} from '@/domain/airspace';
+import {
+  buildMapOverlays,
+  type MapOverlays,
+  type OverlayInput,
+  type Viewport,
+} from '@/domain/mapOverlays';
+import type {RoutePoint} from '@/domain/route/route';
+import {useAirspace} from '@/hooks/useAirspace';
+import {useFormatters} from '@/hooks/useFormatters';
+import {usePlanView} from '@/hooks/usePlanView';
+import {useRouteAnalysis} from '@/hooks/useRouteAnalysis';
+
+const NO_IDS: ReadonlySet<string> = new Set();
+const NO_ITEMS: readonly never[] = [];
+
+/** Every value must keep its identity while it is unchanged. */
+export type OverlayOptions = Partial<
+  Pick<
+    OverlayInput,
+    | 'selectedZoneId'
+    | 'pinnedAerodromeIds'
+    | 'fuelAerodromeIds'
+    | 'stations'
+    | 'areas'
+    | 'highlightedGeometry'
+    | 'isRouteEditable'
+  >
+> & {
+  /** Defaults to the selected plan during the planned flight. */
+  planView?: PlanView;
+};
+
+/** `null` before the first layout. */
+export function useMapOverlays(
+  viewport: Viewport | null,
+  routePoints: readonly RoutePoint[],
+  {
+    selectedZoneId = null,
+    pinnedAerodromeIds = NO_IDS,
+    fuelAerodromeIds = NO_IDS,
+    stations = NO_ITEMS,
+    areas = NO_ITEMS,
+    highlightedGeometry = null,
+    isRouteEditable = false,
+    planView: planViewOverride,
+  }: OverlayOptions,
+): MapOverlays | null {
+  const layerSettings = useAtomValue(mapLayersAtom);
+  const {index: zoneIndex} = useAirspace();
+  const selectedPlanView = usePlanView();
+  const planView = planViewOverride ?? selectedPlanView;
+  const conflictZoneIds = useRouteAnalysis()?.conflictZoneIds ?? NO_IDS;
+  const aerodromes = useAerodromes().data?.aerodromes ?? NO_ITEMS;
+  const publishedPoints = useNavPoints().data?.navPoints ?? NO_ITEMS;
+  const userPoints = useAtomValue(userPointsAtom);
+  const navPoints = useMemo(
+    () => [...userPoints, ...publishedPoints],
+    [userPoints, publishedPoints],
+  );
+  const {formatLimit} = useFormatters();
+
+  return useMemo(
+    () =>
+      viewport &&
+      buildMapOverlays({
+        viewport,
+        layerSettings,
+        zoneIndex,
+        planView,
+        conflictZoneIds,
+        selectedZoneId,
+        aerodromes,
+        pinnedAerodromeIds,
+        fuelAerodromeIds,
+        navPoints,
+        stations,
+        areas,
+        highlightedGeometry,
+        routePoints,
+        isRouteEditable,
+        // As on a chart, feet go without their unit.
+        formatZoneLimits: ({lowerFt, lowerRef, upperFt, upperRef}) =>
+          `${formatLimit(lowerFt, lowerRef)}–${formatLimit(upperFt, upperRef)}`.replace(
+            / ft/g,
+            '',
+          ),
+      }),
+    [
+      viewport,
+      layerSettings,
+      zoneIndex,
+      planView,
+      conflictZoneIds,
+      selectedZoneId,
+      aerodromes,
+      pinnedAerodromeIds,
+      fuelAerodromeIds,
+      navPoints,
+      stations,
+      areas,
+      highlightedGeometry,
+      routePoints,
+      isRouteEditable,
+      formatLimit,
+    ],
+  );
+}
