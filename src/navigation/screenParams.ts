@@ -16,7 +16,7 @@ export type ScreenParams = {
   Aircraft: undefined;
   AircraftEditor: {aircraftId?: string} | undefined;
   Briefing: undefined;
-  Weather: undefined;
+  Weather: {tab: 'stations' | 'sigmet' | 'gamet' | 'chart'} | undefined;
   Notam: undefined;
   Aerodrome: {aerodromeId: string};
   Aip: undefined;

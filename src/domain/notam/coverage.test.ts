@@ -9,7 +9,11 @@ import {findNotamGap} from './coverage';
 describe('findNotamGap', () => {
   it('finds none in a recent reply that covers every location', () => {
     expect(
-      findNotamGap(buildNotamsResponse(), ['EPWA'], BRIEFING_NOW_MS),
+      findNotamGap(
+        buildNotamsResponse(),
+        {icaoCodes: ['EPWA'], leavesFir: false},
+        BRIEFING_NOW_MS,
+      ),
     ).toBeNull();
   });
 
@@ -22,7 +26,13 @@ describe('findNotamGap', () => {
     ['UNAVAILABLE', buildNotamsResponse({status: 'UNAVAILABLE'})],
     ['UNAVAILABLE', buildNotamsResponse({asOfUtc: null})],
   ])('reports %s for the whole source', (reason, response) => {
-    expect(findNotamGap(response, [], BRIEFING_NOW_MS)).toEqual({
+    expect(
+      findNotamGap(
+        response,
+        {icaoCodes: [], leavesFir: false},
+        BRIEFING_NOW_MS,
+      ),
+    ).toEqual({
       reason,
       locations: [],
     });
@@ -30,14 +40,31 @@ describe('findNotamGap', () => {
 
   it('reports a list older than two hours', () => {
     expect(
-      findNotamGap(buildNotamsResponse(), [], BRIEFING_NOW_MS + 2 * HOUR_MS)
-        ?.reason,
+      findNotamGap(
+        buildNotamsResponse(),
+        {icaoCodes: [], leavesFir: false},
+        BRIEFING_NOW_MS + 2 * HOUR_MS,
+      )?.reason,
     ).toBe('OUTDATED');
   });
 
   it('names an aerodrome that the source does not cover', () => {
     expect(
-      findNotamGap(buildNotamsResponse(), ['EPWA', 'LKMT'], BRIEFING_NOW_MS),
+      findNotamGap(
+        buildNotamsResponse(),
+        {icaoCodes: ['EPWA', 'LKMT'], leavesFir: false},
+        BRIEFING_NOW_MS,
+      ),
     ).toEqual({reason: 'NOT_COVERED', locations: ['LKMT']});
+  });
+
+  it('reports a route that leaves the FIR', () => {
+    expect(
+      findNotamGap(
+        buildNotamsResponse(),
+        {icaoCodes: [], leavesFir: true},
+        BRIEFING_NOW_MS,
+      )?.reason,
+    ).toBe('OUTSIDE_FIR');
   });
 });

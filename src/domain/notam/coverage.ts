@@ -7,15 +7,15 @@ import {POLISH_FIR_CODE} from './relevance';
 const MAXIMUM_LIST_AGE_MS = 2 * HOUR_MS;
 
 export type NotamGapReason =
-  'NOT_LOADED' | 'OUTDATED' | Exclude<NotamSourceStatus, 'OK'>;
+  'NOT_LOADED' | 'OUTDATED' | 'OUTSIDE_FIR' | Exclude<NotamSourceStatus, 'OK'>;
 
 /** Why a list may be incomplete. `locations` is empty when that applies to every location. */
 export type NotamGap = {reason: NotamGapReason; locations: string[]};
 
-/** Null only when the FIR and each of `icaoCodes` were fetched successfully and recently. */
+/** Null only when the FIR and each of `icaoCodes` were fetched recently, and the route stays in the FIR. */
 export function findNotamGap(
   response: NotamsResponse | undefined,
-  icaoCodes: readonly string[],
+  {icaoCodes, leavesFir}: {icaoCodes: readonly string[]; leavesFir: boolean},
   nowMs: number,
 ): NotamGap | null {
   if (!response) {
@@ -32,9 +32,10 @@ export function findNotamGap(
     const reason = status ? getGapReason(status, nowMs) : 'NOT_COVERED';
     return reason ? {reason, location} : [];
   });
-  return gaps.length === 0
-    ? null
-    : {reason: gaps[0].reason, locations: gaps.map(gap => gap.location)};
+  if (gaps.length > 0) {
+    return {reason: gaps[0].reason, locations: gaps.map(gap => gap.location)};
+  }
+  return leavesFir ? {reason: 'OUTSIDE_FIR', locations: []} : null;
 }
 
 function getGapReason(

@@ -45,6 +45,16 @@ export function buildNotamList(
     );
 }
 
+export function splitFirWide(items: readonly ListedNotam[]): {
+  localItems: ListedNotam[];
+  firWideItems: ListedNotam[];
+} {
+  return {
+    localItems: items.filter(item => item.relation.kind !== 'FIR_WIDE'),
+    firWideItems: items.filter(item => item.relation.kind === 'FIR_WIDE'),
+  };
+}
+
 /** The number and text of the Polish twin for a Polish reader, if there is one. */
 export function getLocalizedNotam(
   notam: Notam,

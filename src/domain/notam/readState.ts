@@ -25,8 +25,7 @@ export const INITIAL_READ_STATE: NotamReadState = {
 };
 
 export type NotamReading = {
-  /** Null when the items were listed outside the three tabs. */
-  category: NotamCategory | null;
+  category: NotamCategory;
   listedNotams: readonly Notam[];
   allNotams: readonly Notam[];
   nowMs: number;
@@ -54,9 +53,7 @@ export function markAsRead(
     ([id, readMs]) => currentIds.has(id) || nowMs - readMs < MARK_RETENTION_MS,
   );
   return {
-    lastReadMsByCategory: category
-      ? {...state.lastReadMsByCategory, [category]: nowMs}
-      : state.lastReadMsByCategory,
+    lastReadMsByCategory: {...state.lastReadMsByCategory, [category]: nowMs},
     readMsById: Object.fromEntries([
       ...retainedMarks,
       ...listedNotams.map(notam => [notam.id, nowMs]),

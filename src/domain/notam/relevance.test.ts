@@ -14,11 +14,12 @@ import {
 } from './relevance';
 import type {NotamRelation} from './relevance';
 
-const LEGS = buildLegs([
+const POINTS = [
   {lat: 51, lon: 19},
   {lat: 51, lon: 20},
   {lat: 53, lon: 20},
-]);
+];
+const LEGS = buildLegs(POINTS);
 
 function buildCircleNotam(offTrackNm: number): Notam {
   return buildNotam({
@@ -30,7 +31,7 @@ function buildCircleNotam(offTrackNm: number): Notam {
 }
 
 function getRouteRelation(notam: Notam): NotamRelation | undefined {
-  return findRouteNotams([notam], LEGS, ['EPKK'])[0]?.relation;
+  return findRouteNotams([notam], POINTS, ['EPKK'])[0]?.relation;
 }
 
 describe('findRouteNotams', () => {

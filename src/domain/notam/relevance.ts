@@ -2,6 +2,7 @@ import {getDistanceNm} from '@/domain/geo';
 import type {Position} from '@/domain/geo';
 import type {Leg} from '@/domain/route/legs';
 import {findNearestLeg, getFlightWindow} from '@/domain/route/proximity';
+import type {RoutePoint} from '@/domain/route/route';
 import type {Aerodrome, Notam} from '@/generated';
 
 import {isInEffectDuring} from './schedule';
@@ -26,11 +27,10 @@ type Proximity = {distanceNm: number; legIndex: number | null};
 
 /** The distinct ICAO codes of the route's aerodromes, in flight order. */
 export function listRouteIcaoCodes(
-  legs: readonly Leg[],
+  points: readonly RoutePoint[],
   aerodromes: readonly Aerodrome[],
 ): string[] {
-  const codes = legs
-    .flatMap(leg => [leg.from, leg.to])
+  const codes = points
     .filter(point => point.refKind === 'AERODROME')
     // The label keeps a route aerodrome in the check while the aerodrome list is unavailable.
     .map(
@@ -43,16 +43,15 @@ export function listRouteIcaoCodes(
 
 export function findRouteNotams(
   notams: readonly Notam[],
-  legs: readonly Leg[],
+  points: readonly Position[],
   icaoCodes: readonly string[],
 ): RelevantNotam[] {
-  return findRelevantNotams(notams, icaoCodes, center => {
-    const nearest = findNearestLeg(center, legs);
-    return {
-      distanceNm: nearest?.distanceNm ?? Infinity,
-      legIndex: nearest?.leg.index ?? null,
-    };
-  });
+  return findRelevantNotams(
+    notams,
+    icaoCodes,
+    center =>
+      findNearestLeg(center, points) ?? {distanceNm: Infinity, legIndex: null},
+  );
 }
 
 export function findAerodromeNotams(
@@ -81,10 +80,6 @@ export function listUnfilteredNotams(
 export function isDuringFlight(notam: Notam, legs: readonly Leg[]): boolean {
   const flightWindow = getFlightWindow(legs);
   return flightWindow !== null && isInEffectDuring(notam, flightWindow);
-}
-
-export function isAreaNotam(notam: Notam): boolean {
-  return notam.locations.includes(POLISH_FIR_CODE);
 }
 
 function findRelevantNotams(

@@ -5,7 +5,6 @@ import type {Group, GroupKind} from './groups';
 /** For each kind, the earlier groups of the same section that it would repeat or contradict. */
 const CONFLICTING_KINDS: Partial<Record<GroupKind, GroupKind[]>> = {
   WIND: ['WIND'],
-  CAVOK: ['CAVOK', 'VISIBILITY', 'CLOUD', 'VERTICAL_VISIBILITY'],
   // Four bare digits after the cloud groups are a damaged group, such as a QNH without its Q.
   VISIBILITY: [
     'CAVOK',

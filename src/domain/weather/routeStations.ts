@@ -48,21 +48,18 @@ export function findRouteStations(
       .forEach(station => addPassing(station, getPassingTimeMs(station, leg)));
   }
 
+  const points = [
+    ...legs.slice(0, 1).map(leg => leg.from),
+    ...legs.map(leg => leg.to),
+  ];
   return Array.from(passingTimesByStation)
     .flatMap(([station, timesMs]) => {
-      const nearest = findNearestLeg(station, legs);
+      const nearestLeg = findNearestLeg(station, points);
       const passingWindow = {
         fromMs: Math.min(...timesMs) - PASSING_MARGIN_MS,
         toMs: Math.max(...timesMs) + PASSING_MARGIN_MS,
       };
-      return nearest
-        ? {
-            station,
-            legIndex: nearest.leg.index,
-            distanceNm: nearest.distanceNm,
-            passingWindow,
-          }
-        : [];
+      return nearestLeg ? {station, ...nearestLeg, passingWindow} : [];
     })
     .sort((a, b) => a.passingWindow.fromMs - b.passingWindow.fromMs);
 }

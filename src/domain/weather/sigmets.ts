@@ -74,17 +74,24 @@ export function getSigmetRouteRelation(
     : 'OFF_ROUTE';
 }
 
+export function isSigmetDuringFlight(
+  sigmet: Sigmet,
+  legs: readonly Leg[],
+): boolean {
+  const flightWindow = getFlightWindow(legs);
+  return (
+    flightWindow !== null &&
+    overlapsWindow(getSigmetValidity(sigmet), flightWindow)
+  );
+}
+
 /** The SIGMETs valid during the flight that touch the route or have no geometry. */
 export function findRouteSigmets(
   sigmets: readonly Sigmet[],
   legs: readonly Leg[],
 ): RouteSigmet[] {
-  const flightWindow = getFlightWindow(legs);
   return sigmets
-    .filter(
-      sigmet =>
-        flightWindow && overlapsWindow(getSigmetValidity(sigmet), flightWindow),
-    )
+    .filter(sigmet => isSigmetDuringFlight(sigmet, legs))
     .map(sigmet => ({sigmet, relation: getSigmetRouteRelation(sigmet, legs)}))
     .filter(({relation}) => relation !== 'OFF_ROUTE');
 }
@@ -95,4 +102,13 @@ function isLegNearGeometry(leg: Leg, geometry: Geometry): boolean {
       isInGeometry(position, geometry) ||
       getDistanceToBoundaryNm(position, geometry) <= ROUTE_MARGIN_NM,
   );
+}
+
+/** The sequence number restarts daily and in each FIR, so it is not unique by itself. */
+export function getSigmetKey({firCode, id, validFrom}: Sigmet): string {
+  return `${firCode} ${id} ${validFrom}`;
+}
+
+export function getSigmetLabel({hazard}: Sigmet): string {
+  return `SIGMET ${hazard}`.trim();
 }

@@ -1,0 +1,76 @@
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import Inbox from 'lucide-react-native/icons/inbox';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {DataFooter} from '@/components/DataFooter';
+import {Notice} from '@/components/Notice';
+import {ResourceView} from '@/components/ResourceView';
+import {StateMessage} from '@/components/StateMessage';
+import {useFormatters} from '@/hooks/useFormatters';
+import type {NotamList} from '@/hooks/useNotamList';
+import {useNow} from '@/hooks/useNow';
+
+import {describeNotamGap} from './describeNotam';
+
+interface NotamListViewProps {
+  list: NotamList;
+  emptyMessageKey: 'empty.message' | 'empty.aerodromeMessage';
+  /** Rendered when the list has items. It includes the footer. */
+  children: ReactNode;
+}
+
+/** Every state of a NOTAM list. It says "no NOTAMs" only when the list has no gap. */
+export function NotamListView({
+  list: {resource, items, gap},
+  emptyMessageKey,
+  children,
+}: NotamListViewProps): ReactElement {
+  const {t} = useTranslation('notam');
+  const {t: tCommon} = useTranslation();
+  const {formatUtcDateTime} = useFormatters();
+  const nowMs = useNow();
+  const gapMessage = gap ? describeNotamGap(gap, t) : undefined;
+
+  function renderContent(): ReactNode {
+    if (items.length > 0) {
+      return (
+        <>
+          {gapMessage && <Notice className="mx-4 mt-3" message={gapMessage} />}
+          {children}
+        </>
+      );
+    }
+    return (
+      <>
+        {gapMessage || resource.asOfMs === null ? (
+          <StateMessage
+            icon={CircleQuestionMark}
+            tone="caution"
+            title={t('notChecked')}
+            message={gapMessage}
+            action={{label: tCommon('retry'), onPress: resource.refetch}}
+          />
+        ) : (
+          <StateMessage
+            icon={Inbox}
+            title={t('empty.title')}
+            message={t(emptyMessageKey, {
+              time: formatUtcDateTime(resource.asOfMs, nowMs),
+            })}
+          />
+        )}
+        <DataFooter />
+      </>
+    );
+  }
+
+  return (
+    <ResourceView
+      resource={resource}
+      notCheckedTitle={t('notChecked')}
+      notCheckedMessage={gapMessage}>
+      {renderContent}
+    </ResourceView>
+  );
+}

@@ -1,0 +1,25 @@
+import {useAtomValue} from 'jotai';
+import {useMemo} from 'react';
+
+import {notamReadStateAtom} from '@/atoms/notams';
+import {getNotamCategory} from '@/domain/notam/category';
+import {isUnread} from '@/domain/notam/readState';
+
+import {useDefaultNotamFilter} from './useDefaultNotamFilter';
+import {useNotamSelection} from './useNotamSelection';
+import {useNow} from './useNow';
+
+/** The sum of the three tabs' badges, as the NOTAM screen opens. */
+export function useUnreadNotamCount(): number {
+  const {items} = useNotamSelection(useDefaultNotamFilter());
+  const readState = useAtomValue(notamReadStateAtom);
+  const nowMs = useNow();
+  return useMemo(
+    () =>
+      items.filter(
+        ({notam}) =>
+          isUnread(readState, notam) && getNotamCategory(notam, nowMs) !== null,
+      ).length,
+    [items, readState, nowMs],
+  );
+}
