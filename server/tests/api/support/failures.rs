@@ -1,12 +1,13 @@
 //! The failures that every provider must survive.
 
+use std::sync::Arc;
 use std::time::Duration;
 
 use trawers_server::db::sources;
 use trawers_server::jobs::{self, Job};
 use trawers_server::state::AppState;
 use wiremock::matchers::path_regex;
-use wiremock::{Mock, ResponseTemplate};
+use wiremock::{Mock, Request, ResponseTemplate};
 
 use super::{TestApp, build_config};
 
@@ -55,10 +56,15 @@ impl ProviderFailure {
         path_pattern: &str,
         valid_body: &[u8],
     ) {
-        let mock = Mock::given(path_regex(path_pattern))
+        // wiremock sorts its mocks by priority, after which a scoped guard removes the wrong one.
+        let scope = Arc::new(());
+        let weak_scope = Arc::downgrade(&scope);
+        Mock::given(path_regex(path_pattern))
+            .and(move |_: &Request| weak_scope.strong_count() > 0)
             .respond_with(self.build_response(valid_body))
-            .with_priority(1);
-        let _guard = mock.mount_as_scoped(&app.providers).await;
+            .with_priority(1)
+            .mount(&app.providers)
+            .await;
         let mut config = build_config(&app.settings);
         if self == Self::Timeout {
             config.provider_timeout = SHORT_PROVIDER_TIMEOUT;
