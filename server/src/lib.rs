@@ -1,5 +1,6 @@
 //! The Trawers API: scheduled jobs copy provider data into PostgreSQL, and HTTP routes serve it.
 
+pub mod auth;
 pub mod cache;
 pub mod config;
 pub mod db;

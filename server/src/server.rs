@@ -9,6 +9,7 @@ use tokio::net::TcpListener;
 use tokio::signal::unix::{SignalKind, signal};
 use tokio_cron_scheduler::JobSchedulerError;
 
+use crate::auth::AuthSetupError;
 use crate::config::Config;
 use crate::state::AppState;
 use crate::{db, http, jobs, notifications};
@@ -27,6 +28,8 @@ pub enum StartError {
     ProviderClient(reqwest::Error),
     #[error("cannot start the job scheduler: {0}")]
     Scheduler(#[from] JobSchedulerError),
+    #[error(transparent)]
+    Auth(#[from] AuthSetupError),
     #[error(transparent)]
     Io(#[from] io::Error),
 }

@@ -1,6 +1,7 @@
 use sqlx::PgPool;
 use tokio::sync::{broadcast, watch};
 
+use crate::auth::Auth;
 use crate::cache::ResponseCache;
 use crate::config::Config;
 use crate::models::DatasetName;
@@ -14,6 +15,7 @@ const EVENT_CHANNEL_CAPACITY: usize = 64;
 pub struct AppState {
     pub config: Config,
     pub pool: PgPool,
+    pub auth: Auth,
     pub cache: ResponseCache,
     pub provider_client: ProviderClient,
     pub storage: Storage,
@@ -27,6 +29,7 @@ impl AppState {
     pub fn new(config: Config, pool: PgPool) -> Result<Self, StartError> {
         Ok(Self {
             pool,
+            auth: Auth::new(&config.auth)?,
             cache: ResponseCache::default(),
             provider_client: ProviderClient::new(config.provider_timeout)
                 .map_err(StartError::ProviderClient)?,

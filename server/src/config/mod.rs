@@ -1,5 +1,6 @@
 //! Settings from the environment, validated at start. `docs/deployment.md` describes each one.
 
+mod auth;
 mod environment;
 mod values;
 
@@ -7,8 +8,10 @@ use std::net::SocketAddr;
 use std::path::PathBuf;
 use std::time::Duration;
 
+use reqwest::Url;
 use sqlx::postgres::PgConnectOptions;
 
+pub use auth::AuthConfig;
 pub use environment::{ConfigError, Environment};
 pub use values::{BaseUrl, DegreeBounds, Origin, Seconds};
 
@@ -24,6 +27,9 @@ pub struct Config {
     pub provider_timeout: Duration,
     /// Replaces the interval of every job.
     pub refresh_interval: Option<Duration>,
+    pub auth: AuthConfig,
+    pub fuel_feed_url: Option<Url>,
+    pub fuel_feed_token: Option<String>,
     pub terrain_bounds: DegreeBounds,
     pub openaip_base_url: BaseUrl,
     pub ourairports_base_url: BaseUrl,
@@ -52,6 +58,9 @@ impl Config {
             refresh_interval: environment
                 .get_optional("REFRESH_INTERVAL_SECONDS")?
                 .map(|Seconds(interval)| interval),
+            auth: AuthConfig::from_environment(environment)?,
+            fuel_feed_url: environment.get_optional("FUEL_FEED_URL")?,
+            fuel_feed_token: environment.get_optional("FUEL_FEED_TOKEN")?,
             terrain_bounds: environment.get_or("TERRAIN_BOUNDS", "48,13,56,25")?,
             openaip_base_url: environment.get_or(
                 "OPENAIP_BASE_URL",

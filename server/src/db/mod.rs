@@ -1,8 +1,12 @@
 //! SQL, as plain functions that take an executor.
 
+pub mod accounts;
 pub mod aerodromes;
+pub mod fuel;
 pub mod nav_points;
 pub mod ourairports;
+pub mod rate_limits;
+pub mod reports;
 pub mod sources;
 pub mod terrain;
 pub mod use_plans;

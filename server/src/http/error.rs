@@ -6,6 +6,7 @@ use axum::http::StatusCode;
 use axum::http::header::RETRY_AFTER;
 use axum::response::{IntoResponse, Response};
 
+use crate::auth::rate_limit::RateLimitError;
 use crate::models::ErrorResponse;
 
 /// The error of every route. It is sent as an [`ErrorResponse`].
@@ -72,6 +73,20 @@ impl From<sqlx::Error> for ApiError {
             "database_unavailable",
             "the database is unavailable; retry later",
         )
+    }
+}
+
+impl From<RateLimitError> for ApiError {
+    fn from(error: RateLimitError) -> Self {
+        match error {
+            RateLimitError::Database(error) => error.into(),
+            RateLimitError::Exceeded { retry_after } => Self::new(
+                StatusCode::TOO_MANY_REQUESTS,
+                "rate_limited",
+                error.to_string(),
+            )
+            .with_retry_after(retry_after),
+        }
     }
 }
 

@@ -26,7 +26,7 @@ pub async fn get_health(State(state): State<Arc<AppState>>) -> (StatusCode, Json
     };
     let sources = JOBS
         .iter()
-        .filter(|job| (job.is_enabled)(&state.config))
+        .filter(|job| !job.datasets.is_empty() && (job.is_enabled)(&state.config))
         .map(|job| {
             let status = statuses.iter().find(|status| status.source == job.source);
             SourceHealth {

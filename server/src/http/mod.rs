@@ -2,13 +2,17 @@
 
 mod activations;
 mod aerodromes;
+mod auth;
+mod caller;
 mod error;
 mod events;
 mod extract;
 mod files;
+mod fuel;
 mod health;
 mod nav_points;
 mod negotiation;
+mod reports;
 mod routes;
 mod terrain;
 mod zones;

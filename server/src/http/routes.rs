@@ -21,7 +21,6 @@ use crate::state::AppState;
         models::SigwxResponse,
         models::NotamsResponse,
         models::AipResponse,
-        models::FuelResponse,
     ))
 )]
 struct ApiDescription;
@@ -35,4 +34,13 @@ pub fn build_routes() -> OpenApiRouter<Arc<AppState>> {
         .routes(routes!(super::terrain::list_terrain_tiles))
         .routes(routes!(super::health::get_health))
         .routes(routes!(super::events::stream_events))
+        .routes(routes!(super::fuel::list_fuel_points))
+        .routes(routes!(super::auth::request_code))
+        .routes(routes!(super::auth::verify_code))
+        .routes(routes!(super::auth::delete_session))
+        .routes(routes!(super::auth::delete_account))
+        .routes(routes!(super::reports::create_fuel_report))
+        .routes(routes!(super::reports::create_error_report))
+        .routes(routes!(super::reports::create_feedback))
+        .routes(routes!(super::reports::create_diagnostics))
 }

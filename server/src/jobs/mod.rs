@@ -1,8 +1,10 @@
 //! Scheduled jobs, one per file. Each copies one source into the database.
 
+pub mod delete_expired_records;
 pub mod import_terrain;
 mod job;
 pub mod refresh_aerodromes;
+pub mod refresh_fuel;
 pub mod refresh_nav_points;
 pub mod refresh_ourairports;
 pub mod refresh_use_plans;
@@ -21,4 +23,6 @@ pub const JOBS: &[&Job] = &[
     &refresh_use_plans::UUP_JOB,
     &refresh_use_plans::NEXT_AUP_JOB,
     &import_terrain::JOB,
+    &refresh_fuel::JOB,
+    &delete_expired_records::JOB,
 ];

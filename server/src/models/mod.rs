@@ -1,5 +1,6 @@
 //! The types of the HTTP API. `openapi.json` and the app's types are generated from them.
 
+mod account;
 mod aerodrome;
 mod aip;
 mod common;
@@ -10,11 +11,13 @@ mod geometry;
 mod health;
 mod nav_point;
 mod notam;
+mod report;
 mod terrain;
 mod use_plan;
 mod weather;
 mod zone;
 
+pub use account::*;
 pub use aerodrome::*;
 pub use aip::*;
 pub use common::*;
@@ -25,6 +28,7 @@ pub use geometry::*;
 pub use health::*;
 pub use nav_point::*;
 pub use notam::*;
+pub use report::*;
 pub use terrain::*;
 pub use use_plan::*;
 pub use weather::*;

@@ -1,6 +1,7 @@
 //! One module per upstream service: its requests, and the conversion of its format to the models.
 
 mod client;
+pub mod fuel_feed;
 pub mod geojson;
 pub mod openaip;
 pub mod ourairports;

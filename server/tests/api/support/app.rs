@@ -15,6 +15,8 @@ use trawers_server::state::AppState;
 use wiremock::matchers::path;
 use wiremock::{Mock, MockServer, ResponseTemplate};
 
+use super::SmtpServer;
+
 const WAIT_TIMEOUT: Duration = Duration::from_secs(60);
 const WAIT_POLL_INTERVAL: Duration = Duration::from_millis(25);
 
@@ -36,6 +38,7 @@ pub type Settings = Vec<(String, String)>;
 pub struct TestApp {
     pub state: Arc<AppState>,
     pub providers: MockServer,
+    pub smtp: SmtpServer,
     pub base_url: String,
     /// The environment that `state.config` was read from.
     pub settings: Settings,
@@ -54,6 +57,8 @@ impl TestApp {
         let providers = MockServer::builder().start().await;
         let storage_directory = TempDir::new().unwrap();
         let mut settings = build_settings(&pool, &providers, &storage_directory);
+        let smtp = SmtpServer::start().await;
+        settings.push(("SMTP_URL".to_owned(), smtp.url.clone()));
         settings.extend(overrides.iter().map(|(name, value)| {
             (
                 name.to_string(),
@@ -67,6 +72,7 @@ impl TestApp {
         let app = Self {
             state,
             providers,
+            smtp,
             base_url,
             settings,
             client: reqwest::Client::new(),
@@ -133,6 +139,8 @@ impl Drop for TestApp {
 
 fn build_settings(pool: &PgPool, providers: &MockServer, storage_directory: &TempDir) -> Settings {
     let mut settings = vec![
+        ("TOKEN_SECRET".to_owned(), "s".repeat(32)),
+        ("MAIL_FROM".to_owned(), "no-reply@trawers.test".to_owned()),
         (
             "DATABASE_URL".to_owned(),
             pool.connect_options().to_url_lossy().to_string(),
