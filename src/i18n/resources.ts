@@ -18,6 +18,8 @@ import aircraftEn from './en/aircraft';
 import aircraftPl from './pl/aircraft';
 import plannerEn from './en/planner';
 import plannerPl from './pl/planner';
+import profileEn from './en/profile';
+import profilePl from './pl/profile';
 import searchEn from './en/search';
 import searchPl from './pl/search';
 import notamEn from './en/notam';
@@ -38,6 +40,7 @@ export const resources = {
     notam: notamEn,
     weather: weatherEn,
     airspace: airspaceEn,
+    profile: profileEn,
     aircraft: aircraftEn,
     planner: plannerEn,
     search: searchEn,
@@ -53,6 +56,7 @@ export const resources = {
     notam: notamPl,
     weather: weatherPl,
     airspace: airspacePl,
+    profile: profilePl,
     aircraft: aircraftPl,
     planner: plannerPl,
     search: searchPl,

@@ -7,7 +7,7 @@ export type FlightPhase = 'CRUISE' | 'CLIMB' | 'DESCENT';
 /** The altitudes at which the aircraft can be over a stretch. */
 export type FlightBand = DistanceRange & AltitudeBand & {phase: FlightPhase};
 
-const GRADIENT_FT_PER_NM = 300;
+export const GRADIENT_FT_PER_NM = 300;
 
 /**
  * The climbs and descents, in NM from take-off. The elevations are those of

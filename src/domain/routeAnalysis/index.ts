@@ -4,3 +4,4 @@ export * from './crossingOrder';
 export * from './flightBands';
 export * from './legGeometry';
 export * from './terrainClearance';
+export * from './shiftLegs';

@@ -1,0 +1,7 @@
+export * from './labelPlacer';
+export * from './labels';
+export * from './routeLocations';
+export * from './scale';
+export * from './shapes';
+export * from './terrainProfile';
+export * from './zoneLabels';

@@ -1,0 +1,28 @@
+export default {
+  title: 'Profile',
+  chartLabel: 'Side view of the route. Airspace on route lists the same zones.',
+  expand: 'Enlarge the profile',
+  shrink: 'Reduce the profile',
+  zoomIn: 'Zoom in on the profile',
+  zoomOut: 'Zoom out of the profile',
+  setAllAltitudes: 'Set the altitude of all legs',
+  legAltitude: 'Altitude from {{from}} to {{to}}',
+  hint: 'Drag a leg up or down to change its altitude. Tap to list the zones.',
+  noTerrain: 'No terrain data',
+  terrainLoading: 'Loading terrain…',
+  legend: {
+    msa: 'MSA (terrain only, no obstacles)',
+    minHeight: 'Terrain + {{height}}',
+    altitude: 'Planned altitude',
+    transition: 'Climb and descent',
+    conflict: 'Conflict or too low',
+    belowMsa: 'Below MSA',
+    vfrPoint: 'VFR point',
+    ifrPoint: 'IFR point or navaid',
+  },
+  sheet: {
+    title: 'Airspace at {{distance}}',
+    terrain: 'terrain {{elevation}}',
+    noZones: 'No zones found at this part of the route.',
+  },
+};
