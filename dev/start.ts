@@ -15,8 +15,12 @@ import {type Lifecycle, runMain, waitForSignal} from './stack/runMain';
 import {loadDataset, startBackend} from './stack/startBackend';
 import {TEST_LOGINS} from './testLogins';
 
-/** Short, so that a UUP published through the control route arrives while one watches. */
-const SAMPLE_REFRESH_INTERVAL_SECONDS = '15';
+const SAMPLE_ENVIRONMENT = {
+  // Short, so that a UUP published through the control route arrives promptly.
+  REFRESH_INTERVAL_SECONDS: process.env.REFRESH_INTERVAL_SECONDS ?? '30',
+  // A line for each refresh would scroll the addresses and sign-in codes away.
+  RUST_LOG: process.env.RUST_LOG ?? 'warn',
+};
 
 interface RunningApi {
   apiUrl: string;
@@ -51,14 +55,7 @@ async function startApi(
     apiPort,
     previewPort,
     fakeProviders,
-    environment:
-      dataSource.mode === 'sample'
-        ? {
-            REFRESH_INTERVAL_SECONDS:
-              process.env.REFRESH_INTERVAL_SECONDS ??
-              SAMPLE_REFRESH_INTERVAL_SECONDS,
-          }
-        : {},
+    environment: dataSource.mode === 'sample' ? SAMPLE_ENVIRONMENT : {},
   });
   return {apiUrl, controlPort: fakeProviders?.port ?? null};
 }

@@ -1,27 +1,23 @@
 import {randomInt, randomUUID} from 'node:crypto';
 
 import express, {type Request, type RequestHandler, Router} from 'express';
-import {z} from 'zod';
+import type {z} from 'zod';
 
 import type {FuelPoint} from '@/generated';
+import {
+  zCodeRequest,
+  zDiagnosticsRequest,
+  zErrorReportRequest,
+  zFeedbackRequest,
+  zFuelReportRequest,
+  zVerifyRequest,
+} from '@/generated/zod.gen';
 
 import type {FakeState} from '../fakeHttp/FakeState';
 import {FAULT_BODIES} from '../fakeHttp/faults';
 import {AERODROMES} from '../sampleData/aerodromes';
 import {printSignInCode} from '../testLogins';
 import {createFuelResponse} from './fixtures';
-
-const codeRequestSchema = z.object({email: z.email()});
-const verifyRequestSchema = z.object({email: z.email(), code: z.string()});
-const fuelReportSchema = z.object({
-  id: z.string(),
-  aerodromeId: z.string(),
-  fuels: z.array(z.enum(['AVGAS_100LL', 'UL91', 'MOGAS', 'JET_A1', 'DIESEL'])),
-  note: z.string().nullish(),
-});
-const errorReportSchema = z.object({id: z.string(), text: z.string()});
-const feedbackSchema = errorReportSchema;
-const diagnosticsSchema = z.object({});
 
 interface Account {
   userId: string;
@@ -59,14 +55,14 @@ export function createAccountRoutes(state: FakeState): Router {
   return Router()
     .use(express.json())
     .post('/auth/code', (request, response) => {
-      const {email} = codeRequestSchema.parse(request.body);
+      const {email} = zCodeRequest.parse(request.body);
       const code = String(randomInt(100_000, 1_000_000));
       state.recordSignInCode(email, code);
       printSignInCode(email, code);
       response.json({resendAfterSeconds: 30});
     })
     .post('/auth/verify', (request, response) => {
-      const body = verifyRequestSchema.parse(request.body);
+      const body = zVerifyRequest.parse(request.body);
       const email = body.email.toLowerCase();
       if (state.signInCodes.get(email) !== body.code) {
         response.status(400).json({
@@ -102,7 +98,7 @@ export function createAccountRoutes(state: FakeState): Router {
       response.set('Cache-Control', 'private, no-store').json(body);
     })
     .post('/fuel-reports', requireAccount, (request, response) => {
-      const {id, aerodromeId, fuels, note} = fuelReportSchema.parse(
+      const {id, aerodromeId, fuels, note} = zFuelReportRequest.parse(
         request.body,
       );
       findAccount(request)?.pendingFuelPoints.set(id, {
@@ -120,7 +116,7 @@ export function createAccountRoutes(state: FakeState): Router {
       });
       response.sendStatus(204);
     })
-    .post('/error-reports', requireAccount, acceptBody(errorReportSchema))
-    .post('/feedback', acceptBody(feedbackSchema))
-    .post('/diagnostics', acceptBody(diagnosticsSchema));
+    .post('/error-reports', requireAccount, acceptBody(zErrorReportRequest))
+    .post('/feedback', acceptBody(zFeedbackRequest))
+    .post('/diagnostics', acceptBody(zDiagnosticsRequest));
 }

@@ -3,6 +3,8 @@ import {gzipSync} from 'node:zlib';
 import {type Request, type RequestHandler, Router} from 'express';
 import {z} from 'zod';
 
+import {zPlanType} from '@/generated/zod.gen';
+
 import type {FakeState} from '../fakeHttp/FakeState';
 import {readCodeList} from '../fakeHttp/query';
 import {renderChartImage} from '../sampleData/chartImage';
@@ -10,7 +12,7 @@ import {renderDocumentPdf} from '../sampleData/documents';
 import {formatIso} from '../sampleData/time';
 import * as fixtures from './fixtures';
 
-const planQuerySchema = z.object({plan: z.enum(['AUP', 'UUP', 'NEXT_AUP'])});
+const planQuerySchema = z.object({plan: zPlanType});
 const tileSchema = z.object({lat: z.coerce.number(), lon: z.coerce.number()});
 const chartSchema = z.object({validMs: z.coerce.number()});
 

@@ -41,7 +41,7 @@ const handleValidationError: ErrorRequestHandler = (
   }
   const [{path, message}] = error.issues;
   const field = path.join('.') || null;
-  response.status(400).json({
+  response.status(422).json({
     code: 'invalid_field',
     message: field ? `${field}: ${message}` : message,
     field,

@@ -1,3 +1,6 @@
+import {createHash} from 'node:crypto';
+
+import {AERODROMES} from '../sampleData/aerodromes';
 import {createFuelPoints} from '../sampleData/fuel';
 import {runSql} from './database';
 
@@ -5,12 +8,21 @@ import {runSql} from './database';
 export async function seedMaintainerTables(databaseUrl: string): Promise<void> {
   const stations = createFuelPoints(Date.now())
     .filter(({supplierName}) => supplierName === null)
-    .map(({aerodromeIcao, aerodromeId, source, fuels, note}) => ({
+    .map(({id, aerodromeIcao, aerodromeId, source, fuels, note}) => ({
+      // A stable UUID, so that a second start inserts no duplicate.
+      id: createHash('md5').update(id).digest('hex'),
       aerodrome_key: aerodromeIcao ?? aerodromeId,
       source,
       fuels,
       note,
     }));
+  const corrections = AERODROMES.filter(
+    ({registryNo}) => registryNo !== null,
+  ).map(({icao, registryNo}) => ({
+    aerodrome_key: icao,
+    registry_no: registryNo,
+  }));
+  await insertRows(databaseUrl, 'aerodrome_corrections', corrections);
   await insertRows(databaseUrl, 'fuel_stations', stations);
 }
 

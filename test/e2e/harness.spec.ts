@@ -1,6 +1,8 @@
 import type {Page} from '@playwright/test';
 
-import {expect, test} from './fixtures';
+import type {ActivationsResponse} from '@/generated';
+
+import {expect, SCENARIO, test} from './fixtures';
 import {API_URL} from './harness/settings';
 
 // Other specs prove offline behaviour with these controls, so they must really cut the connection.
@@ -40,4 +42,41 @@ test('a fault affects one installation only', async ({app, secondApp}) => {
 
   expect(await fetchHealthStatus(app.page)).toBe(503);
   expect(await fetchHealthStatus(secondApp.page)).toBe(200);
+});
+
+test('a dropped response still reaches the server', async ({
+  app,
+  backend,
+  page,
+}) => {
+  const email = backend.createEmail();
+  await app.open();
+  await app.network.dropNextResponse('/auth/code');
+
+  const outcome = await page.evaluate(
+    ([url, body]) =>
+      fetch(url, {
+        method: 'POST',
+        headers: {'Content-Type': 'application/json'},
+        body,
+      }).then(
+        () => 'answered',
+        () => 'failed',
+      ),
+    [`${API_URL}/auth/code`, JSON.stringify({email, language: 'pl'})],
+  );
+
+  expect(outcome).toBe('failed');
+  expect(await backend.readSignInCode(email)).toMatch(/^\d{6}$/);
+});
+
+test('a published UUP reaches the server', async ({backend}) => {
+  await backend.publishUup();
+
+  const {plan} = await backend.getJson<ActivationsResponse>(
+    '/activations?plan=UUP',
+  );
+  expect(plan?.activations).toContainEqual(
+    expect.objectContaining({designator: SCENARIO.designator, upperFt: 9500}),
+  );
 });

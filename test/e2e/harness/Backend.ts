@@ -3,10 +3,7 @@ import {randomUUID} from 'node:crypto';
 import {type APIRequestContext, expect} from '@playwright/test';
 import type {QueryResultRow} from 'pg';
 
-import type {ActivationsResponse} from '@/generated';
-
 import type {FaultsInput} from '../../../dev/fakeHttp/faults';
-import {SCENARIO} from '../../../dev/sampleData/scenario';
 import {runSql} from '../../../dev/stack/database';
 import {API_URL, CONTROL_URL, DATABASE_URL} from './settings';
 
@@ -58,34 +55,36 @@ export class Backend {
   async publishUup(): Promise<void> {
     this.hasChangedProviders = true;
     await this.request.post(`${CONTROL_URL}/uup`, {failOnStatusCode: true});
-    await this.waitForAmendment(true);
+    await this.refreshSources();
   }
 
+  /** Sets the fake providers' switches, and waits until the server has polled them. */
   async setProviderFaults(faults: FaultsInput): Promise<void> {
     this.hasChangedProviders = true;
     await this.request.put(`${CONTROL_URL}/faults`, {
       data: faults,
       failOnStatusCode: true,
     });
+    await this.refreshSources();
   }
 
   async restoreProviders(): Promise<void> {
     if (this.hasChangedProviders) {
       await this.request.post(`${CONTROL_URL}/reset`, {failOnStatusCode: true});
-      await this.waitForAmendment(false);
+      await this.refreshSources();
     }
   }
 
-  private async waitForAmendment(isExpected: boolean): Promise<void> {
-    const isAmended = async (): Promise<boolean | undefined> => {
-      const {plan} = await this.getJson<ActivationsResponse>(
-        '/activations?plan=UUP',
+  /** Makes every import job due, and waits until each has run, whether it succeeds or fails. */
+  private async refreshSources(): Promise<void> {
+    const [{now}] = await this.runSql<{now: Date}>('SELECT now()');
+    const markStaleSourcesDue = (): Promise<QueryResultRow[]> =>
+      this.runSql(
+        "UPDATE source_status SET attempted_at = 'epoch' WHERE attempted_at < $1 RETURNING source",
+        [now],
       );
-      return plan?.activations.some(
-        ({designator, upperFt}) =>
-          designator === SCENARIO.designator && upperFt !== SCENARIO.upperFt,
-      );
-    };
-    await expect.poll(isAmended, {timeout: IMPORT_TIMEOUT_MS}).toBe(isExpected);
+    await expect
+      .poll(markStaleSourcesDue, {timeout: IMPORT_TIMEOUT_MS})
+      .toEqual([]);
   }
 }

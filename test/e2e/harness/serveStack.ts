@@ -27,7 +27,7 @@ async function serveStack(lifecycle: Lifecycle): Promise<void> {
       port: await readFreePort('E2E_PROVIDERS_PORT'),
       data: SAMPLE_PROVIDER_DATA,
     },
-    environment: {REFRESH_INTERVAL_SECONDS: '5', RUST_LOG: 'warn'},
+    environment: {RUST_LOG: 'warn'},
   });
   const outputDirectory = path.join(
     ROOT_DIRECTORY,
