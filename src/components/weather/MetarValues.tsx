@@ -5,6 +5,7 @@ import {Text} from '@/components/Text';
 import {getExactCeilingFt} from '@/domain/weather/conditions';
 import type {Metar} from '@/domain/weather/decodeMetar';
 import {findGroup, type Wind} from '@/domain/weather/groups';
+import {mergeClassNames} from '@/utils/mergeClassNames';
 
 import {formatVisibility, type WeatherLocale} from './describeGroup';
 import {useWeatherLocale} from './useWeatherLocale';
@@ -54,17 +55,20 @@ export function MetarValues({metar}: {metar: Metar}): ReactElement {
     },
     {label: t('metar.qnh'), value: findGroup(metar.groups, 'PRESSURE')?.qnhHpa},
   ];
+  // With a gust, four values at full size do not fit on a small phone.
+  const valueSizeClassName = wind?.gustKt ? 'text-base' : 'text-lg';
 
   return (
-    <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-1">
+    <View className="flex-row flex-wrap justify-between gap-x-2 gap-y-1">
       {columns.map(({label, value}) => (
         <View key={label} accessible>
           <Text className="text-xs text-secondary">{label}</Text>
           <Text
             isTabular
-            className={
-              value ? 'font-semibold text-lg' : 'text-lg text-secondary'
-            }>
+            className={mergeClassNames(
+              valueSizeClassName,
+              value ? 'font-semibold' : 'text-secondary',
+            )}>
             {value ?? t('metar.unknown')}
           </Text>
         </View>

@@ -6,7 +6,7 @@ import type {Group} from '@/domain/weather/groups';
 import {describeGroup, type WeatherLocale} from './describeGroup';
 
 export interface ForecastLine {
-  /** `12–17Z`, or `?` when the period is unreadable. */
+  /** `12–17Z`, `06Z →`, or `?` when the period is unreadable. */
   period: string;
   text: string;
 }
@@ -33,7 +33,7 @@ export function describeTaf(taf: Taf, locale: WeatherLocale): ForecastLine[] {
     ? changeLines
     : [
         {
-          period: formatPeriod(taf.validity),
+          period: formatStart(taf.validity),
           text: toSentence(describeGroups(taf.groups, locale)),
         },
         ...changeLines,
@@ -48,8 +48,8 @@ export function describeTafChange(
     kind === 'TEMPO' && probabilityPercent !== null ? 'PROB_TEMPO' : kind;
   return {
     period:
-      kind === 'FM' && period
-        ? locale.formatters.formatUtcTime(period.fromMs)
+      kind === 'FM'
+        ? formatStart(period)
         : formatPeriod(kind === 'UNREADABLE' ? null : period),
     text: toSentence(
       locale.t(`taf.change.${key}`, {
@@ -71,6 +71,14 @@ function formatPeriod(period: TimeWindow | null): string {
   return period
     ? `${getUtcClock(period.fromMs).format('HH')}–${getUtcClock(period.toMs).format('HH[Z]')}`
     : '?';
+}
+
+function formatStart(period: TimeWindow | null): string {
+  if (!period) {
+    return '?';
+  }
+  const clock = getUtcClock(period.fromMs);
+  return clock.format(clock.minute() === 0 ? 'HH[Z] →' : 'HH:mm[Z] →');
 }
 
 function toSentence(phrase: string): string {
