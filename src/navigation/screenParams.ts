@@ -28,6 +28,10 @@ export type ScreenParams = {
   More: undefined;
   Settings: undefined;
   Legend: undefined;
+  Outbox: undefined;
+  DataSources: undefined;
+  OfflineStorage: undefined;
+  Disclaimer: undefined;
 };
 
 export type ScreenProps<Name extends keyof ScreenParams> =

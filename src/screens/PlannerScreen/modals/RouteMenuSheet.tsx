@@ -2,11 +2,13 @@ import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import FileUp from 'lucide-react-native/icons/file-up';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Share from 'lucide-react-native/icons/share';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useActiveRoute} from '@/hooks/useActiveRoute';
 import {useRouteEditor} from '@/hooks/useRouteEditor';
+import {useRouteExport} from '@/hooks/useRouteExport';
 import {ActionSheet, type SheetAction} from '@/modals/ActionSheet';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 
@@ -15,6 +17,8 @@ export function RouteMenuSheet({onClose}: {onClose: () => void}): ReactElement {
   const navigation = useAppNavigation();
   const {route, legs} = useActiveRoute();
   const {applyEdit} = useRouteEditor();
+  const {t: tFlightPlan} = useTranslation('flightPlan');
+  const shareRoute = useRouteExport();
 
   const actions: SheetAction[] = [
     {
@@ -29,11 +33,23 @@ export function RouteMenuSheet({onClose}: {onClose: () => void}): ReactElement {
     },
   ];
   if (legs.length > 0) {
-    actions.push({
-      label: t('menu.reverse'),
-      icon: ArrowUpDown,
-      onPress: () => applyEdit({type: 'reverse'}),
-    });
+    actions.push(
+      {
+        label: t('menu.reverse'),
+        icon: ArrowUpDown,
+        onPress: () => applyEdit({type: 'reverse'}),
+      },
+      {
+        label: tFlightPlan('exportGpx'),
+        icon: Share,
+        onPress: () => shareRoute(route, 'GPX'),
+      },
+      {
+        label: tFlightPlan('exportFpl'),
+        icon: Share,
+        onPress: () => shareRoute(route, 'FPL'),
+      },
+    );
   }
   if (route.points.length > 0) {
     actions.push({
