@@ -5,6 +5,10 @@ import {useState, type ReactElement} from 'react';
 import {createApiClient} from '@/api/apiClient';
 import {useAutomaticRefresh} from '@/api/useAutomaticRefresh';
 import {AppProviders} from '@/AppProviders';
+import {ErrorBoundary} from '@/components/ErrorBoundary';
+import {useDiagnostics} from '@/hooks/useDiagnostics';
+import {useOutboxSender} from '@/hooks/useOutboxSender';
+import {useSession} from '@/hooks/useSession';
 import {useTerrainDownload} from '@/hooks/useTerrainDownload';
 import {Navigation} from '@/navigation/Navigation';
 import type {PlatformServices} from '@/platform/PlatformServices';
@@ -19,13 +23,18 @@ export default function App({
   return (
     <AppProviders services={services} apiClient={apiClient}>
       <BackgroundTasks />
-      <Navigation />
+      <ErrorBoundary>
+        <Navigation />
+      </ErrorBoundary>
     </AppProviders>
   );
 }
 
 /** Work that continues on every screen. */
 function BackgroundTasks(): null {
+  useSession();
+  useOutboxSender();
+  useDiagnostics();
   useAutomaticRefresh();
   useTerrainDownload();
   return null;

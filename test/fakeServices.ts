@@ -62,6 +62,7 @@ export function createFakeServices(
     shareFile: jest.fn(async () => {}),
     setKeepAwake: jest.fn(),
     openSystemSettings: jest.fn(async () => {}),
+    subscribeToUncaughtErrors: () => () => {},
     ...overrides,
   };
 }

@@ -29,6 +29,11 @@ export const previewServices: PlatformServices = {
   setKeepAwake: isEnabled => {
     document.body.dataset.keepAwake = String(isEnabled);
   },
+  subscribeToUncaughtErrors: listener => {
+    const handleError = (event: ErrorEvent): void => listener(event.error);
+    window.addEventListener('error', handleError);
+    return () => window.removeEventListener('error', handleError);
+  },
   openSystemSettings: async () => {
     document.body.dataset.systemSettingsOpened = 'true';
   },

@@ -36,4 +36,6 @@ export interface PlatformServices {
   shareFile(file: SharedFile): Promise<void>;
   setKeepAwake(isEnabled: boolean): void;
   openSystemSettings(): Promise<void>;
+  /** Calls `listener` before the platform handles the error. Returns the function that unsubscribes. */
+  subscribeToUncaughtErrors(listener: (error: unknown) => void): () => void;
 }

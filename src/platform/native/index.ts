@@ -13,6 +13,7 @@ import {nativeLocation} from './nativeLocation';
 import NativeMapView from './NativeMapView';
 import {pickFile} from './pickFile';
 import {shareFile, shareText} from './share';
+import {subscribeToUncaughtErrors} from './uncaughtErrors';
 
 export const nativeServices: PlatformServices = {
   apiUrl: getApiUrl(),
@@ -24,6 +25,7 @@ export const nativeServices: PlatformServices = {
   pickFile,
   shareText,
   shareFile,
+  subscribeToUncaughtErrors,
   setKeepAwake: isEnabled =>
     isEnabled ? activateKeepAwake() : deactivateKeepAwake(),
   openSystemSettings: () => Linking.openSettings(),

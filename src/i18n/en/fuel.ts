@@ -1,0 +1,55 @@
+export default {
+  title: 'Fuel',
+  view: 'View',
+  views: {list: 'List', map: 'Map'},
+  allSources: 'All sources',
+  allFuels: 'All fuels',
+  sources: {
+    SUPPLIER_A: 'Supplier A',
+    SUPPLIER_B: 'Supplier B',
+    AEROCLUB: 'Aero club',
+    PRIVATE: 'Private',
+    PILOT: 'Pilot-reported',
+  },
+  types: {
+    AVGAS_100LL: 'AVGAS 100LL',
+    UL91: 'UL91',
+    MOGAS: 'MOGAS',
+    JET_A1: 'JET A-1',
+    DIESEL: 'Diesel',
+  },
+  order: {
+    route: 'Nearest to your route first',
+    position: 'Nearest to you first',
+    name: 'In alphabetical order',
+  },
+  stationCount_one: '{{count}} station',
+  stationCount_other: '{{count}} stations',
+  pricePerLiter: '{{price}} zł/L',
+  noPrice: 'No price',
+  quantity: '{{quantity}} L available',
+  quantityEmpty: 'Out of fuel',
+  quantityUnknown: 'Quantity unknown',
+  updated: 'updated {{time}}',
+  stale: 'Stale',
+  pending: 'Pending',
+  pendingHint: 'Only you can see this until it is reviewed.',
+  callAhead:
+    'Prices include VAT and excise. Call ahead to confirm fuel and opening hours.',
+  mapHint: 'Tap an aerodrome with a pump to see its stations.',
+  report: 'Report fuel point',
+  empty: {
+    title: 'No fuel points yet',
+    message: 'Know where to refuel? Tell other pilots.',
+  },
+  noMatch: {
+    title: 'No station matches',
+    message: 'Try another source or fuel type.',
+    action: 'Clear filters',
+  },
+  noneAtAerodrome: {
+    title: 'No fuel point known here',
+    message:
+      'That does not mean there is no fuel. Ask the aerodrome, and report what you find.',
+  },
+};

@@ -1,0 +1,57 @@
+export default {
+  title: 'Paliwo',
+  view: 'Widok',
+  views: {list: 'Lista', map: 'Mapa'},
+  allSources: 'Wszystkie źródła',
+  allFuels: 'Wszystkie paliwa',
+  sources: {
+    SUPPLIER_A: 'Dostawca A',
+    SUPPLIER_B: 'Dostawca B',
+    AEROCLUB: 'Aeroklub',
+    PRIVATE: 'Stacja prywatna',
+    PILOT: 'Od pilotów',
+  },
+  types: {
+    AVGAS_100LL: 'AVGAS 100LL',
+    UL91: 'UL91',
+    MOGAS: 'MOGAS',
+    JET_A1: 'JET A-1',
+    DIESEL: 'Olej napędowy',
+  },
+  order: {
+    route: 'Od najbliższych trasy',
+    position: 'Od najbliższych Ciebie',
+    name: 'Alfabetycznie',
+  },
+  stationCount_one: '{{count}} stacja',
+  stationCount_few: '{{count}} stacje',
+  stationCount_many: '{{count}} stacji',
+  stationCount_other: '{{count}} stacji',
+  pricePerLiter: '{{price}} zł/l',
+  noPrice: 'Brak ceny',
+  quantity: 'Dostępne {{quantity}} l',
+  quantityEmpty: 'Brak paliwa',
+  quantityUnknown: 'Ilość nieznana',
+  updated: 'stan z {{time}}',
+  stale: 'Nieaktualne',
+  pending: 'Oczekuje',
+  pendingHint: 'Do czasu weryfikacji widzisz to tylko Ty.',
+  callAhead:
+    'Ceny zawierają VAT i akcyzę. Zadzwoń wcześniej, aby potwierdzić paliwo i godziny pracy.',
+  mapHint: 'Dotknij lotniska z dystrybutorem, aby zobaczyć stacje.',
+  report: 'Zgłoś punkt tankowania',
+  empty: {
+    title: 'Nie ma jeszcze punktów tankowania',
+    message: 'Wiesz, gdzie można zatankować? Daj znać innym pilotom.',
+  },
+  noMatch: {
+    title: 'Żadna stacja nie pasuje',
+    message: 'Wybierz inne źródło lub rodzaj paliwa.',
+    action: 'Wyczyść filtry',
+  },
+  noneAtAerodrome: {
+    title: 'Nie znamy tu punktu tankowania',
+    message:
+      'To nie znaczy, że paliwa nie ma. Zapytaj na lotnisku i zgłoś, czego się dowiesz.',
+  },
+};
