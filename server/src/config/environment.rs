@@ -59,7 +59,15 @@ impl Environment {
         &self,
         name: &'static str,
     ) -> Result<Vec<T>, ConfigError> {
-        self.get_or::<String>(name, "")?
+        self.get_list_or(name, "")
+    }
+
+    pub fn get_list_or<T: FromStr<Err: Display>>(
+        &self,
+        name: &'static str,
+        default: &str,
+    ) -> Result<Vec<T>, ConfigError> {
+        self.get_or::<String>(name, default)?
             .split(',')
             .map(str::trim)
             .filter(|item| !item.is_empty())

@@ -1,6 +1,7 @@
 //! Settings from the environment, validated at start. `docs/deployment.md` describes each one.
 
 mod auth;
+mod briefing;
 mod environment;
 mod values;
 
@@ -12,9 +13,11 @@ use reqwest::Url;
 use sqlx::postgres::PgConnectOptions;
 
 pub use auth::AuthConfig;
+pub use briefing::AutorouterCredentials;
 pub use environment::{ConfigError, Environment};
 pub use values::{BaseUrl, DegreeBounds, Origin, Seconds};
 
+use crate::location_code::LocationCode;
 use crate::models::DataMode;
 
 pub struct Config {
@@ -37,7 +40,10 @@ pub struct Config {
     pub skadi_base_url: BaseUrl,
     pub imgw_base_url: BaseUrl,
     pub aviationweather_base_url: BaseUrl,
+    pub aviationweather_sigmet_path: String,
+    pub neighbour_stations: Vec<LocationCode>,
     pub autorouter_base_url: BaseUrl,
+    pub autorouter_credentials: Option<AutorouterCredentials>,
     pub eaip_base_url: BaseUrl,
 }
 
@@ -80,6 +86,9 @@ impl Config {
                 "AVIATIONWEATHER_BASE_URL",
                 "https://aviationweather.gov/api/data",
             )?,
+            aviationweather_sigmet_path: briefing::read_sigmet_path(environment)?,
+            neighbour_stations: briefing::read_neighbour_stations(environment)?,
+            autorouter_credentials: briefing::read_autorouter_credentials(environment)?,
             autorouter_base_url: environment
                 .get_or("AUTOROUTER_BASE_URL", "https://api.autorouter.aero/v1.0")?,
             eaip_base_url: environment.get_or("EAIP_BASE_URL", "https://docs.pansa.pl/ais")?,

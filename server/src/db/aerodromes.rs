@@ -4,14 +4,20 @@ use sqlx::types::Json;
 use super::unwrap_json_rows;
 use crate::models::Aerodrome;
 
-/// Returns the aerodromes with the maintainer's corrections applied.
+/// Returns the aerodromes with their AIP charts and the maintainer's corrections.
 pub async fn list_aerodromes(executor: impl PgExecutor<'_>) -> sqlx::Result<Vec<Aerodrome>> {
     sqlx::query_scalar!(
         r#"SELECT aerodromes.data || jsonb_strip_nulls(jsonb_build_object(
                'phones', coalesce(by_id.phones, by_icao.phones),
                'frequencies', coalesce(by_id.frequencies, by_icao.frequencies),
                'website', coalesce(by_id.website, by_icao.website),
-               'registryNo', coalesce(by_id.registry_no, by_icao.registry_no)
+               'registryNo', coalesce(by_id.registry_no, by_icao.registry_no),
+               'charts', (
+                   SELECT jsonb_agg(chart ORDER BY volume <> 'VFR', volume, position)
+                   FROM aerodrome_charts,
+                       jsonb_array_elements(charts) WITH ORDINALITY AS item (chart, position)
+                   WHERE aerodrome_charts.icao = aerodromes.icao
+               )
            )) AS "data!: Json<Aerodrome>"
            FROM aerodromes
            LEFT JOIN aerodrome_corrections AS by_id ON by_id.aerodrome_key = aerodromes.id

@@ -2,14 +2,17 @@
 
 pub mod accounts;
 pub mod aerodromes;
+pub mod aip;
 pub mod fuel;
 pub mod nav_points;
+pub mod notams;
 pub mod ourairports;
 pub mod rate_limits;
 pub mod reports;
 pub mod sources;
 pub mod terrain;
 pub mod use_plans;
+pub mod weather;
 pub mod zones;
 
 use std::time::Duration;

@@ -2,6 +2,7 @@
 
 mod activations;
 mod aerodromes;
+mod aip;
 mod auth;
 mod caller;
 mod error;
@@ -10,11 +11,14 @@ mod extract;
 mod files;
 mod fuel;
 mod health;
+mod location_filter;
 mod nav_points;
 mod negotiation;
+mod notams;
 mod reports;
 mod routes;
 mod terrain;
+mod weather;
 mod zones;
 
 use std::sync::Arc;

@@ -28,7 +28,8 @@ pub async fn list_nav_points(
 
 async fn load_nav_points(state: &AppState) -> sqlx::Result<CachedResponse> {
     let as_of_utc = db::sources::get_as_of(&state.pool, refresh_nav_points::JOB.source).await?;
-    let nav_points = db::nav_points::list_nav_points(&state.pool).await?;
+    let mut nav_points = db::nav_points::list_nav_points(&state.pool).await?;
+    nav_points.extend(db::aip::list_ifr_points(&state.pool).await?);
     let version = compute_version(&nav_points);
     let body = NavPointsResponse {
         version: version.clone(),

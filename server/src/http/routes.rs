@@ -13,15 +13,7 @@ use crate::state::AppState;
         title = "Trawers API",
         description = "Briefing data for VFR flights in Polish airspace."
     ),
-    components(schemas(
-        models::ErrorResponse,
-        models::WeatherResponse,
-        models::SigmetsResponse,
-        models::GametsResponse,
-        models::SigwxResponse,
-        models::NotamsResponse,
-        models::AipResponse,
-    ))
+    components(schemas(models::ErrorResponse))
 )]
 struct ApiDescription;
 
@@ -32,6 +24,13 @@ pub fn build_routes() -> OpenApiRouter<Arc<AppState>> {
         .routes(routes!(super::aerodromes::list_aerodromes))
         .routes(routes!(super::nav_points::list_nav_points))
         .routes(routes!(super::terrain::list_terrain_tiles))
+        .routes(routes!(super::weather::list_metars))
+        .routes(routes!(super::weather::list_tafs))
+        .routes(routes!(super::weather::list_sigmets))
+        .routes(routes!(super::weather::list_gamets))
+        .routes(routes!(super::weather::get_sigwx_chart))
+        .routes(routes!(super::notams::list_notams))
+        .routes(routes!(super::aip::list_aip_volumes))
         .routes(routes!(super::health::get_health))
         .routes(routes!(super::events::stream_events))
         .routes(routes!(super::fuel::list_fuel_points))

@@ -4,10 +4,16 @@ pub mod delete_expired_records;
 pub mod import_terrain;
 mod job;
 pub mod refresh_aerodromes;
+pub mod refresh_aip;
 pub mod refresh_fuel;
+pub mod refresh_gamets;
 pub mod refresh_nav_points;
+pub mod refresh_notams;
 pub mod refresh_ourairports;
+pub mod refresh_sigmets;
+pub mod refresh_sigwx;
 pub mod refresh_use_plans;
+pub mod refresh_weather;
 pub mod refresh_zones;
 mod runner;
 
@@ -25,4 +31,11 @@ pub const JOBS: &[&Job] = &[
     &import_terrain::JOB,
     &refresh_fuel::JOB,
     &delete_expired_records::JOB,
+    &refresh_weather::METAR_JOB,
+    &refresh_weather::TAF_JOB,
+    &refresh_sigmets::JOB,
+    &refresh_gamets::JOB,
+    &refresh_sigwx::JOB,
+    &refresh_notams::JOB,
+    &refresh_aip::JOB,
 ];

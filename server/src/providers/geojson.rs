@@ -2,10 +2,9 @@
 
 use serde::Deserialize;
 
+use crate::coordinates::round_degrees;
 use crate::models::{Geometry, Position, Ring};
 
-/// Five decimals resolve about one metre.
-const COORDINATE_SCALE: f64 = 1e5;
 const MIN_CLOSED_RING_LENGTH: usize = 4;
 
 /// A position as sent: longitude, latitude and possibly an elevation.
@@ -81,9 +80,7 @@ fn convert_ring(positions: &[RawPosition]) -> Result<Ring, String> {
 
 pub fn convert_position(position: &[f64]) -> Result<Position, String> {
     match *position {
-        [lon @ -180.0..=180.0, lat @ -90.0..=90.0, ..] => {
-            Ok([lon, lat].map(|degrees| (degrees * COORDINATE_SCALE).round() / COORDINATE_SCALE))
-        }
+        [lon @ -180.0..=180.0, lat @ -90.0..=90.0, ..] => Ok([lon, lat].map(round_degrees)),
         _ => Err(format!("{position:?} is not a longitude and a latitude")),
     }
 }

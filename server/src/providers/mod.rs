@@ -1,8 +1,12 @@
 //! One module per upstream service: its requests, and the conversion of its format to the models.
 
+pub mod autorouter;
+pub mod aviationweather;
 mod client;
+pub mod eaip;
 pub mod fuel_feed;
 pub mod geojson;
+pub mod imgw;
 pub mod openaip;
 pub mod ourairports;
 pub mod pansa;
