@@ -12,7 +12,7 @@ const NAVAID_ROWS: [code: string, name: string, type: string, frequency: string,
   ['CMP', 'CZEMPIŃ', 'VOR-DME', '114.500', 52.13, 16.72], ['LOZ', 'ŁÓDŹ', 'VOR-DME', '112.400', 51.78, 19.62],
   ['JED', 'JĘDRZEJÓW', 'VOR-DME', '115.600', 50.65, 20.25], ['GRU', 'GRUDZIĄDZ', 'VOR', '114.600', 53.52, 18.78],
   ['SIE', 'SIEDLCE', 'VOR-DME', '114.700', 52.15, 22.2], ['DAR', 'DARŁOWO', 'DME', '114.200', 54.41, 16.39],
-  ['NTA', 'NOWY TARG', 'NDB', '425.000', 49.47, 20.02], ['CHO', 'CHOCIWEL', 'NDB', '375.000', 53.47, 15.33],
+  ['NTA', 'NOWY TARG', 'NDB', '425', 49.47, 20.02], ['CHO', 'CHOCIWEL', 'NDB', '375', 53.47, 15.33],
 ];
 
 // prettier-ignore
@@ -85,7 +85,7 @@ export const NAV_POINTS: NavPoint[] = [
     createPoint('NAVAID', `navaid-${code}`, code, [lat, lon], {
       name,
       navaidType,
-      frequency,
+      frequency: `${frequency} ${navaidType === 'NDB' ? 'kHz' : 'MHz'}`,
     }),
   ),
 ];

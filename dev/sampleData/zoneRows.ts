@@ -62,11 +62,11 @@ export const ADVISORY_ROWS: [sourceTypeName: string, activity: string | null, Ar
   ['Gliding sector', 'GLIDING', ['LESZNO GLIDING AREA', 51.8, 16.6, 8, 'GND', 6500]],
   ['Gliding sector', 'GLIDING', ['ŻAR GLIDING AREA', 49.72, 19.25, 6, 'GND', 'FL095']],
   ['Gliding sector', 'GLIDING', ['JEŻÓW GLIDING AREA', 50.95, 15.8, 5, 'GND', 'FL095']],
-  ['Sporting', 'PARACHUTING', ['CHRCYNNO DROP ZONE', 52.574, 20.872, 2, 'GND', 'FL135']],
-  ['Sporting', 'PARACHUTING', ['KRUSZYN DROP ZONE', 52.585, 19.012, 2, 'GND', 'FL135']],
-  ['Sporting', null, ['PIŃCZÓW AIR SPORTS AREA', 50.52, 20.52, 3, 'GND', 5500]],
-  ['Warning', null, ['UAV AREA PRZASNYSZ', 53.01, 20.93, 2, 'GND', '500 AGL']],
-  ['Warning', null, ['UAV AREA SIERADZ', 51.6, 18.72, 2, 'GND', '500 AGL']],
+  ['Sporting area', 'PARACHUTING', ['CHRCYNNO DROP ZONE', 52.574, 20.872, 2, 'GND', 'FL135']],
+  ['Sporting area', 'PARACHUTING', ['KRUSZYN DROP ZONE', 52.585, 19.012, 2, 'GND', 'FL135']],
+  ['Sporting area', null, ['PIŃCZÓW AIR SPORTS AREA', 50.52, 20.52, 3, 'GND', 5500]],
+  ['Warning area', null, ['UAV AREA PRZASNYSZ', 53.01, 20.93, 2, 'GND', '500 AGL']],
+  ['Warning area', null, ['UAV AREA SIERADZ', 51.6, 18.72, 2, 'GND', '500 AGL']],
 ];
 
 // prettier-ignore

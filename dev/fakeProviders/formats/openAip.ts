@@ -17,9 +17,9 @@ const ZONE_TYPE_CODES: Record<ZoneType, number> = {
   OTHER: 0, R: 1, D: 2, P: 3, CTR: 4, TMZ: 5, RMZ: 6, TMA: 7, TRA: 8, TSA: 9, FIR: 10, ADIZ: 12, ATZ: 13, MRT: 30, FIS: 33, MATZ: 36,
 };
 const OTHER_TYPE_CODES: Record<string, number> = {
-  Warning: 18,
+  'Warning area': 18,
   'Gliding sector': 21,
-  Sporting: 28,
+  'Sporting area': 28,
 };
 // prettier-ignore
 const AERODROME_TYPE_CODES: Record<AerodromeKind, number> = {
@@ -156,7 +156,7 @@ export function encodeNavaid(point: NavPoint): object {
     identifier: point.code,
     type: NAVAID_TYPE_CODES[point.navaidType ?? ''],
     frequency: {
-      value: point.frequency,
+      value: point.frequency?.split(' ')[0],
       unit: point.navaidType === 'NDB' ? UNITS.kilohertz : UNITS.megahertz,
     },
   });

@@ -46,6 +46,8 @@ export class Network {
   /** Airplane mode. It lasts through `App.restart`. */
   async goOffline(): Promise<void> {
     this.isOffline = true;
+    // Chromium counts a page served by `route.fulfill` as public, so it needs this to reach the local API.
+    await this.context.grantPermissions(['local-network-access']);
     await this.context.route(isPreviewUrl, servePreviewFile);
     await this.context.setOffline(true);
     await Promise.all([...this.eventSockets].map(socket => socket.close()));
