@@ -22,6 +22,7 @@ import {useMarkerHandlers} from '@/platform/useMarkerHandlers';
 
 import {MOVE_CAMERA_EVENT} from './mapElement';
 import {PreviewLayer} from './PreviewLayer';
+import {Relief} from './Relief';
 import {useBaseMap} from './useBaseMap';
 import {useCityLabels} from './useCityLabels';
 import {useLeafletMap} from './useLeafletMap';
@@ -110,6 +111,7 @@ export default function PreviewMapView({
       <div className="preview-map-rotation" style={{width, height}}>
         <div ref={leafletElement} />
       </div>
+      {map && <Relief map={map} isDark={props.isDark} />}
       {map &&
         props.layers.map(layer => (
           <PreviewLayer

@@ -5,9 +5,9 @@ import {METERS_PER_NM} from '@/domain/geo';
 import type {BaseMapColors} from '@/platform/baseMapColors';
 
 import {BASE_MAP, type Line} from './baseMapData';
-import {getRenderer, toLatLng} from './leafletPanes';
+import {BASE_Z_INDEX, getRenderer, toLatLng} from './leafletPanes';
 
-const BASE_Z_INDEX = -10;
+const MIN_TOWN_POPULATION = 30_000;
 const INHABITANTS_PER_SQUARE_NM = 14_000;
 
 function toLatLngs(line: Line): L.LatLngTuple[] {
@@ -34,14 +34,16 @@ export function useBaseMap(map: L.Map | null, colors: BaseMapColors): void {
       ...BASE_MAP.land.map(ring =>
         L.polygon(toLatLngs(ring), {...area, color: colors.land}),
       ),
-      ...BASE_MAP.cities.map(city =>
-        L.circle(toLatLng(city), {
-          ...area,
-          stroke: false,
-          color: colors.town,
-          radius: getTownRadiusM(city.population),
-        }),
-      ),
+      ...BASE_MAP.cities
+        .filter(city => city.population >= MIN_TOWN_POPULATION)
+        .map(city =>
+          L.circle(toLatLng(city), {
+            ...area,
+            stroke: false,
+            color: colors.town,
+            radius: getTownRadiusM(city.population),
+          }),
+        ),
       ...BASE_MAP.lakes.map(ring =>
         L.polygon(toLatLngs(ring), {...area, color: colors.water}),
       ),

@@ -63,6 +63,7 @@ export function useLeafletMap(
       attributionControl: false,
       zoomControl: false,
       doubleClickZoom: false,
+      fadeAnimation: false,
       keyboard: false,
       tapHold: false,
       trackResize: false,

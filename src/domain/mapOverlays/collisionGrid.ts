@@ -27,43 +27,6 @@ export function doRectsOverlap(first: Rect, second: Rect): boolean {
   );
 }
 
-export function doesSegmentCrossRect(
-  start: ScreenPoint,
-  end: ScreenPoint,
-  rect: Rect,
-): boolean {
-  if (
-    (start.x < rect.left && end.x < rect.left) ||
-    (start.x > rect.right && end.x > rect.right) ||
-    (start.y < rect.top && end.y < rect.top) ||
-    (start.y > rect.bottom && end.y > rect.bottom)
-  ) {
-    return false;
-  }
-  // Separating axis test along the segment's normal.
-  const dx = end.x - start.x;
-  const dy = end.y - start.y;
-  const centerDistance =
-    dx * (rect.top + rect.bottom - 2 * start.y) -
-    dy * (rect.left + rect.right - 2 * start.x);
-  const extent =
-    Math.abs(dx) * (rect.bottom - rect.top) +
-    Math.abs(dy) * (rect.right - rect.left);
-  return Math.abs(centerDistance) <= extent;
-}
-
-export function doesPathCrossRect(
-  path: readonly ScreenPoint[],
-  rect: Rect,
-): boolean {
-  for (let index = 1; index < path.length; index++) {
-    if (doesSegmentCrossRect(path[index - 1], path[index], rect)) {
-      return true;
-    }
-  }
-  return false;
-}
-
 const CELL_SIZE_PT = 64;
 const ROW_STRIDE = 1024;
 

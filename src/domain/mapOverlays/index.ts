@@ -3,6 +3,7 @@ export * from './collisionGrid';
 export * from './findSnapPoint';
 export * from './labelMetrics';
 export * from './layerSettings';
+export * from './lineMask';
 export * from './mainRunway';
 export * from './markerLayout';
 export * from './overlayTypes';

@@ -8,10 +8,11 @@ import {
   LABEL_LINE_HEIGHT,
   type AerodromeMarker,
 } from '@/domain/mapOverlays';
-import {useThemeColors} from '@/theme';
+import {useThemeColors, useToneColors} from '@/theme';
 
 import {AerodromeSymbol} from '../symbols/AerodromeSymbol';
 import {FuelSymbol} from '../symbols/FuelSymbol';
+import {applyOpacity} from '../zoneStyle';
 import {HaloText} from './HaloText';
 import {MarkerFrame} from './MarkerFrame';
 import {TagText} from './TagText';
@@ -27,6 +28,7 @@ export function AerodromeMarkerView({
 }: Props): ReactElement {
   const colors = useThemeColors();
   const {aerodrome, station} = marker;
+  const stationColors = useToneColors(station?.tone ?? 'neutral');
   const runway = getMainRunway(aerodrome);
   return (
     <MarkerFrame
@@ -47,10 +49,9 @@ export function AerodromeMarkerView({
             height: LABEL_LINE_HEIGHT,
           }}
           fontSize={BADGE_FONT_SIZE}
-          color={colors.mapHalo}
-          backgroundColor={
-            colors[station.tone === 'neutral' ? 'secondary' : station.tone]
-          }
+          color={stationColors.content}
+          backgroundColor={stationColors.tint}
+          borderColor={applyOpacity(stationColors.content, 0.45)}
         />
       )}
       {marker.hasFuel && <FuelSymbol size={FUEL_BADGE_SIZE} />}

@@ -13,6 +13,7 @@ interface Props {
   fontSize: number;
   color: string;
   backgroundColor: string;
+  borderColor?: string;
 }
 
 /** Text on a rounded rectangle of a size that the label layout has fixed. */
@@ -22,10 +23,19 @@ export function TagText({
   fontSize,
   color,
   backgroundColor,
+  borderColor = backgroundColor,
 }: Props): ReactElement {
   return (
     <Svg {...size}>
-      <Rect {...size} rx={size.height * 0.28} fill={backgroundColor} />
+      <Rect
+        x={0.5}
+        y={0.5}
+        width={size.width - 1}
+        height={size.height - 1}
+        rx={size.height * 0.28}
+        fill={backgroundColor}
+        stroke={borderColor}
+      />
       <Text
         x={size.width / 2}
         y={size.height / 2 + fontSize * BASELINE_OFFSET_EM}

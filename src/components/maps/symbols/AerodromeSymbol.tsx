@@ -30,7 +30,7 @@ export function AerodromeSymbol({
   const colors = useThemeColors();
   const color = kind === 'CLOSED' ? colors.secondary : colors.mapAerodrome;
   const signPath = SIGN_PATHS[kind];
-  const radius = MINOR_KINDS.includes(kind) ? 4.8 : 6.4;
+  const radius = MINOR_KINDS.includes(kind) ? 4.6 : 6;
   const halfLength = radius + (kind === 'INTERNATIONAL' ? 4.4 : 3.2);
   const runway = {
     x: -1.7,
@@ -44,10 +44,11 @@ export function AerodromeSymbol({
 
   return (
     <SymbolCanvas>
-      <Circle r={radius + 2} fill={colors.mapHalo} opacity={0.9} />
+      <Circle r={radius + 1.8} fill={colors.mapHalo} opacity={0.9} />
       <Circle
         r={radius}
         fill={kind === 'INTERNATIONAL' ? color : 'none'}
+        fillOpacity={0.28}
         stroke={color}
         strokeWidth={kind === 'MILITARY' ? 1.3 : 1.9}
       />
@@ -68,8 +69,8 @@ export function AerodromeSymbol({
           {...runway}
           transform={transform}
           fill={isPaved ? color : colors.mapHalo}
-          stroke={isPaved ? colors.mapHalo : color}
-          strokeWidth={1.1}
+          stroke={color}
+          strokeWidth={isPaved ? 0 : 1.2}
         />
       )}
     </SymbolCanvas>
