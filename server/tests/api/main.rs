@@ -7,7 +7,6 @@ mod briefing_datasets;
 mod fuel;
 mod fuel_feed;
 mod health;
-mod health;
 mod notams;
 mod post_bodies;
 mod rate_limits;
