@@ -1,3 +1,5 @@
+import {configure} from '@testing-library/react-native';
+
 import {cacheStorage, userStorage} from '@/utils/storage';
 
 // Under Jest, MMKV uses its own in-memory store and never calls Nitro.
@@ -12,6 +14,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// A screen's first render also transforms its modules, which takes seconds on a small machine.
+configure({asyncUtilTimeout: 30_000});
 
 beforeEach(() => {
   userStorage.clearAll();

@@ -36,7 +36,7 @@ export function PreviewPointRow({
   const details = [
     point.name ?? formatCoordinates(point),
     fileLabel !== null &&
-      fileLabel !== point.label &&
+      ![point.label, point.name].includes(fileLabel) &&
       t('fileLabel', {label: fileLabel}),
   ].filter(detail => detail && detail !== point.label);
 
