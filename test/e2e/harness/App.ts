@@ -16,6 +16,8 @@ import {Network} from './Network';
 import {PREVIEW_URL} from './settings';
 
 const LAUNCH_TIMEOUT_MS = 90_000;
+/** React logs this when an error boundary catches a render error. */
+const CAUGHT_RENDER_ERROR_TEXT = 'error boundary you provided';
 const BLANK_PAGE_PATH = '/e2e-blank';
 
 export interface OpenOptions {
@@ -50,7 +52,7 @@ function createRoute({
 /** One installation of the app: a browser context with its own storage. */
 export class App {
   readonly network: Network;
-  /** Uncaught exceptions; any entry fails the test. */
+  /** Uncaught exceptions and render errors; any entry fails the test. */
   readonly pageErrors: string[] = [];
 
   private constructor(readonly page: Page) {
@@ -58,6 +60,11 @@ export class App {
     page.on('pageerror', error =>
       this.pageErrors.push(error.stack ?? error.message),
     );
+    page.on('console', message => {
+      if (message.text().includes(CAUGHT_RENDER_ERROR_TEXT)) {
+        this.pageErrors.push(message.text());
+      }
+    });
   }
 
   static async install(page: Page): Promise<App> {
