@@ -16,7 +16,7 @@ export function createQueryClient(): QueryClient {
         refetchOnReconnect: 'always',
         refetchOnWindowFocus: 'always',
       },
-      mutations: {networkMode: 'always'},
+      mutations: {networkMode: 'always', gcTime: 0},
     },
   });
 }

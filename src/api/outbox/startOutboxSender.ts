@@ -65,9 +65,9 @@ export function startOutboxSender(
     }
     clearTimeout(retryTimer);
     isSending = true;
-    const retryAfterMs = await sendItems().finally(() => {
-      isSending = false;
-    });
+    // After a failed storage write the item is still queued, and sending it again is harmless.
+    const retryAfterMs = await sendItems().catch(() => 0);
+    isSending = false;
     if (!isStopped && store.get(sendableItemsAtom).length > 0) {
       retryTimer = setTimeout(
         flushOutbox,
