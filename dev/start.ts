@@ -74,7 +74,9 @@ async function startMetro(lifecycle: Lifecycle): Promise<void> {
       ]),
     );
   } catch (error) {
-    console.warn(`Metro is not running: ${(error as Error).message}`);
+    if (!lifecycle.isExiting()) {
+      console.warn(`Metro is not running: ${(error as Error).message}`);
+    }
   }
 }
 

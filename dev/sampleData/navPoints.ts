@@ -69,7 +69,7 @@ function createIfrPoint(code: string, index: number): NavPoint {
   ];
   return createPoint(
     'IFR',
-    code,
+    `ifr-${code}`,
     code,
     offsetPoint(gridPoint, hashToFraction(code) * 360, 11),
   );

@@ -8,6 +8,7 @@ export interface Lifecycle {
   addCleanup: (cleanup: Cleanup) => void;
   /** Runs the cleanups and exits with code 1. */
   fail: (error: unknown) => void;
+  isExiting: () => boolean;
 }
 
 /** Runs a command's `main`, then its cleanups: when it returns, throws, or the process gets a signal. */
@@ -39,10 +40,11 @@ export function runMain(
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
     process.on(signal, () => exitProcess(signalExitCode));
   }
-  main({addCleanup: cleanup => cleanups.push(cleanup), fail}).then(
-    () => exitProcess(0),
+  main({
+    addCleanup: cleanup => cleanups.push(cleanup),
     fail,
-  );
+    isExiting: () => isExiting,
+  }).then(() => exitProcess(0), fail);
 }
 
 /** Keeps a command's services running until it gets a signal. */
