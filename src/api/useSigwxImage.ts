@@ -4,7 +4,9 @@ import type {SigwxChart} from '@/generated';
 import type {PlatformServices} from '@/platform/PlatformServices';
 import {usePlatformServices} from '@/platform/PlatformServicesContext';
 
-const CHART_DIRECTORY = 'sigwx';
+import {STORAGE_DIRECTORIES} from './storageDirectories';
+
+const CHART_DIRECTORY = STORAGE_DIRECTORIES.weatherCharts;
 const DOWNLOAD_TIMEOUT_MS = 30_000;
 
 /** Returns the URI of the stored image, and downloads it first if needed. Only the newest image is kept. */
@@ -43,6 +45,7 @@ export function useSigwxImage(
   return useQuery({
     queryKey: ['sigwxImage', chart?.imageUrl],
     queryFn: chart ? () => storeSigwxImage(services, chart) : skipToken,
-    staleTime: Infinity,
+    // The pilot can clear stored files in Settings, so each visit checks the file again.
+    staleTime: 0,
   });
 }

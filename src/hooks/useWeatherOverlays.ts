@@ -4,11 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useSigmets} from '@/api/useSigmets';
 import {CATEGORY_TONES} from '@/components/weather/categoryStyle';
 import type {AreaOverlay, StationOverlay} from '@/domain/mapOverlays';
-import {
-  getSigmetKey,
-  getSigmetLabel,
-  listUnexpiredSigmets,
-} from '@/domain/weather/sigmets';
+import {getSigmetLabel, listUnexpiredSigmets} from '@/domain/weather/sigmets';
 import {getObservationStatus} from '@/domain/weather/stations';
 
 import {useNow} from './useNow';
@@ -44,7 +40,7 @@ export function useWeatherOverlays(isEnabled: boolean): WeatherOverlays {
       areas: listUnexpiredSigmets(sigmets ?? [], nowMs).flatMap(sigmet =>
         sigmet.geometry
           ? {
-              key: getSigmetKey(sigmet),
+              key: sigmet.id,
               geometry: sigmet.geometry,
               label: getSigmetLabel(sigmet),
             }

@@ -20,7 +20,7 @@ interface NotamListViewProps {
   children: ReactNode;
 }
 
-/** Every state of a NOTAM list. It says "no NOTAMs" only when the list has no gap. */
+/** Every state of a NOTAM list. It says "no NOTAMs" only after a successful refresh of a list without a gap. */
 export function NotamListView({
   list: {resource, items, gap},
   emptyMessageKey,
@@ -43,12 +43,12 @@ export function NotamListView({
     }
     return (
       <>
-        {gapMessage || resource.asOfMs === null ? (
+        {gap || resource.failure || resource.asOfMs === null ? (
           <StateMessage
             icon={CircleQuestionMark}
             tone="caution"
             title={t('notChecked')}
-            message={gapMessage}
+            message={gapMessage ?? t('gapAdvice')}
             action={{label: tCommon('retry'), onPress: resource.refetch}}
           />
         ) : (

@@ -22,6 +22,8 @@ const HAZARD_CODES = [
 const QUALIFIER_CODES = ['OBSC', 'EMBD', 'FRQ', 'SQL'] as const;
 
 export type SigmetSummary = {
+  /** Such as `T01`. It restarts daily, so it is for display only. */
+  sequenceNumber: string | null;
   hazard: (typeof HAZARD_CODES)[number] | null;
   qualifier: (typeof QUALIFIER_CODES)[number] | null;
   /** As written, such as `SFC/FL130` or `TOP FL390`. */
@@ -38,6 +40,7 @@ const LEVELS_PATTERN =
 export function summarizeSigmet(raw: string): SigmetSummary {
   const tokens = raw.split(/[\s=]+/);
   return {
+    sequenceNumber: /SIGMET\s+(\w+)\s+VALID/.exec(raw)?.[1] ?? null,
     hazard: HAZARD_CODES.find(code => tokens.includes(code)) ?? null,
     qualifier: QUALIFIER_CODES.find(code => tokens.includes(code)) ?? null,
     levels: LEVELS_PATTERN.exec(tokens.join(' '))?.[0] ?? null,
@@ -104,11 +107,6 @@ function isLegNearGeometry(leg: Leg, geometry: Geometry): boolean {
   );
 }
 
-/** The sequence number restarts daily and in each FIR, so it is not unique by itself. */
-export function getSigmetKey({firCode, id, validFrom}: Sigmet): string {
-  return `${firCode} ${id} ${validFrom}`;
-}
-
 export function getSigmetLabel({hazard}: Sigmet): string {
-  return `SIGMET ${hazard}`.trim();
+  return hazard === 'UNKNOWN' ? 'SIGMET' : `SIGMET ${hazard}`;
 }

@@ -102,6 +102,17 @@ describe('NotamScreen', () => {
     expect(await screen.findByText('NOTAMs not checked')).toBeOnTheScreen();
   });
 
+  it('says "not checked" when an empty cached list cannot be refreshed', async () => {
+    const {unmount} = renderNotams({});
+    await screen.findByText(NO_NOTAMS_TEXT);
+    unmount();
+
+    renderScreen('Notam', {routes: {'*': failWithNetworkError}});
+
+    expect(await screen.findByText(/^Offline/)).toBeOnTheScreen();
+    expect(screen.queryByText(NO_NOTAMS_TEXT)).toBeNull();
+  });
+
   it('warns above the last list while the source is down', async () => {
     renderNotams({status: 'UNAVAILABLE', notams: [buildNotam()]});
 

@@ -25,7 +25,7 @@ export function SigmetCard({sigmet}: {sigmet: Sigmet}): ReactElement {
   const nowMs = useNow();
   const {legs} = useActiveRoute();
   const relation = getSigmetRouteRelation(sigmet, legs);
-  const {levels} = summarizeSigmet(sigmet.raw);
+  const {levels, sequenceNumber} = summarizeSigmet(sigmet.raw);
   const {fromMs, toMs} = getSigmetValidity(sigmet);
 
   return (
@@ -35,7 +35,7 @@ export function SigmetCard({sigmet}: {sigmet: Sigmet}): ReactElement {
           {describeSigmet(sigmet, t)}
         </Text>
         <Text className="text-xs text-secondary">
-          {sigmet.firCode} {sigmet.id}
+          {sigmet.firCode} {sequenceNumber}
         </Text>
       </View>
       <View className="flex-row flex-wrap gap-1.5">

@@ -9,7 +9,7 @@ import {ScrollContent} from '@/components/ScrollContent';
 import {StateMessage} from '@/components/StateMessage';
 import {useWeatherLocale} from '@/components/weather/useWeatherLocale';
 import {isWeatherListCurrent} from '@/domain/weather/freshness';
-import {getSigmetKey, listUnexpiredSigmets} from '@/domain/weather/sigmets';
+import {listUnexpiredSigmets} from '@/domain/weather/sigmets';
 import type {SigmetsResponse} from '@/generated';
 import {useNow} from '@/hooks/useNow';
 
@@ -31,7 +31,7 @@ export function SigmetSection({
       resource.asOfMs === null
         ? ''
         : formatters.formatUtcDateTime(resource.asOfMs, nowMs);
-    if (sigmets.length === 0 && !isCurrent) {
+    if (sigmets.length === 0 && (!isCurrent || resource.failure)) {
       return (
         <NoReports
           title={t('sigmet.notChecked')}
@@ -51,7 +51,7 @@ export function SigmetSection({
           />
         )}
         {sigmets.map(sigmet => (
-          <SigmetCard key={getSigmetKey(sigmet)} sigmet={sigmet} />
+          <SigmetCard key={sigmet.id} sigmet={sigmet} />
         ))}
         <DataFooter />
       </ScrollContent>
