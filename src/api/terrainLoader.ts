@@ -7,6 +7,8 @@ import {
 import type {TerrainResponse, TerrainTile} from '@/generated';
 import type {FileStorage} from '@/platform/FileStorage';
 
+import {STORAGE_DIRECTORIES} from './storageDirectories';
+
 export type TerrainIndex = Pick<TerrainResponse, 'cellsPerDegree' | 'tiles'>;
 
 export interface TerrainRequest {
@@ -24,7 +26,7 @@ export interface TerrainLoader {
   loadTiles(request: TerrainRequest): Promise<boolean>;
 }
 
-const DIRECTORY = 'terrain';
+const DIRECTORY = STORAGE_DIRECTORIES.terrain;
 /** Each published terrain makes the route's analysis run again. */
 const TILES_PER_PUBLICATION = 24;
 

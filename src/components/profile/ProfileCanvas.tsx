@@ -26,7 +26,7 @@ interface ProfileCanvasProps {
   layout: ProfileLayout;
   viewport: ProfileViewport;
   drag: SharedValue<LegDrag | null>;
-  font: SkFont | null;
+  font: SkFont;
   aircraft?: ProfileAircraft;
   markedNm: number | null;
 }
@@ -78,7 +78,7 @@ export function ProfileCanvas({
           <TerrainLayer layout={layout} colors={colors} />
           <FlightLayer layout={layout} drag={drag} colors={colors} />
         </Group>
-        {font && <LabelLayer labels={labels} font={font} colors={colors} />}
+        <LabelLayer labels={labels} font={font} colors={colors} />
         {markedNm !== null && (
           <Line
             p1={{x: toX(scale, markedNm), y: 0}}

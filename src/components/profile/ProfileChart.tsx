@@ -6,7 +6,11 @@ import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {useSharedValue} from 'react-native-reanimated';
 
 import labelFont from '@/assets/fonts/PretendardStd-SemiBold.ttf';
-import {getMaxAltitudeFt, PROFILE_FONT_SIZE} from '@/domain/profile';
+import {
+  AXIS_HEIGHT,
+  getMaxAltitudeFt,
+  PROFILE_FONT_SIZE,
+} from '@/domain/profile';
 import type {RouteAnalysis} from '@/domain/routeAnalysis';
 
 import {ALTITUDE_AXIS_WIDTH, AltitudeAxis} from './AltitudeAxis';
@@ -116,15 +120,22 @@ export function ProfileChart({
       <AltitudeAxis layout={layout} />
       <GestureDetector gesture={gesture}>
         <View collapsable={false} className="overflow-hidden">
-          <View accessible role="img" aria-label={t('chartLabel')}>
-            <ProfileCanvas
-              layout={layout}
-              viewport={viewport}
-              drag={drag}
-              font={font}
-              aircraft={aircraft}
-              markedNm={markedNm}
-            />
+          <View
+            accessible
+            role="img"
+            aria-label={t('chartLabel')}
+            style={{width: plotWidth, height: plotHeight + AXIS_HEIGHT}}>
+            {/* The font must never be a changed prop: React's development profiler would walk Skia's whole heap through it. */}
+            {font && (
+              <ProfileCanvas
+                layout={layout}
+                viewport={viewport}
+                drag={drag}
+                font={font}
+                aircraft={aircraft}
+                markedNm={markedNm}
+              />
+            )}
           </View>
           {legHandles}
         </View>
