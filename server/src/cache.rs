@@ -124,3 +124,66 @@ impl ResponseCache {
         variants.entry(variant.to_owned()).or_default().clone()
     }
 }
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    async fn get_body(
+        cache: &ResponseCache,
+        variant: &str,
+        body: Result<u32, ()>,
+    ) -> Result<Bytes, ()> {
+        let build = async { Ok::<_, ()>(CachedResponse::encode(body?).await) };
+        Ok(cache
+            .get_or_build(DatasetName::Zones, variant, build)
+            .await?
+            .json
+            .clone())
+    }
+
+    #[tokio::test]
+    async fn builds_once_for_concurrent_misses() {
+        let cache = ResponseCache::default();
+
+        let (first, second) =
+            tokio::join!(get_body(&cache, "", Ok(1)), get_body(&cache, "", Ok(2)));
+
+        assert_eq!(first, second);
+    }
+
+    #[tokio::test]
+    async fn does_not_cache_error() {
+        let cache = ResponseCache::default();
+        get_body(&cache, "", Err(())).await.unwrap_err();
+
+        assert_eq!(get_body(&cache, "", Ok(2)).await.unwrap(), "2");
+    }
+
+    #[tokio::test]
+    async fn discards_build_that_overlaps_invalidation() {
+        let cache = ResponseCache::default();
+        let build = async {
+            cache.invalidate(DatasetName::Zones);
+            Ok::<_, ()>(CachedResponse::encode(1).await)
+        };
+        cache
+            .get_or_build(DatasetName::Zones, "", build)
+            .await
+            .unwrap();
+
+        assert_eq!(get_body(&cache, "", Ok(2)).await.unwrap(), "2");
+    }
+
+    #[tokio::test]
+    async fn evicts_parameter_variants_but_not_whole_dataset() {
+        let cache = ResponseCache::default();
+        get_body(&cache, "", Ok(1)).await.unwrap();
+        for index in 0..MAX_VARIANT_COUNT {
+            get_body(&cache, &index.to_string(), Ok(1)).await.unwrap();
+        }
+
+        assert_eq!(get_body(&cache, "0", Ok(2)).await.unwrap(), "2");
+        assert_eq!(get_body(&cache, "", Ok(2)).await.unwrap(), "1");
+    }
+}

@@ -96,3 +96,81 @@ pub fn ensure_plausible_count(
     }
     Ok(())
 }
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    const NOW: DateTime<Utc> = DateTime::UNIX_EPOCH;
+    const JOB: Job = Job {
+        source: "plans",
+        datasets: &[],
+        interval: Duration::from_hours(1),
+        depends_on: &["zones"],
+        is_enabled: |_| true,
+        run: |_, _| Box::pin(async { Ok(()) }),
+    };
+
+    fn build_status(source: &str, age_seconds: u64, failure_count: i32) -> SourceStatus {
+        let attempted_at = NOW - Duration::from_secs(age_seconds);
+        SourceStatus {
+            source: source.to_owned(),
+            as_of: (failure_count == 0).then_some(attempted_at),
+            attempted_at,
+            failure_count,
+            last_error: None,
+        }
+    }
+
+    fn is_due_after(age_seconds: u64, failure_count: i32) -> bool {
+        let statuses = [
+            build_status("zones", 9000, 0),
+            build_status("plans", age_seconds, failure_count),
+        ];
+        JOB.is_due(&statuses, JOB.interval, NOW)
+    }
+
+    #[test]
+    fn waits_for_first_run_of_dependency() {
+        assert!(!JOB.is_due(&[], JOB.interval, NOW));
+    }
+
+    #[test]
+    fn runs_although_dependency_failed() {
+        assert!(JOB.is_due(&[build_status("zones", 1, 1)], JOB.interval, NOW));
+    }
+
+    #[test]
+    fn runs_again_after_dependency_refreshed() {
+        assert!(JOB.is_due(
+            &[build_status("zones", 1, 0), build_status("plans", 2, 0)],
+            JOB.interval,
+            NOW
+        ));
+    }
+
+    #[test]
+    fn skips_source_within_interval() {
+        assert_eq!(
+            [is_due_after(3599, 0), is_due_after(3600, 0)],
+            [false, true]
+        );
+    }
+
+    #[test]
+    fn doubles_retry_delay() {
+        assert_eq!(
+            [
+                is_due_after(10, 1),
+                is_due_after(39, 3),
+                is_due_after(40, 3)
+            ],
+            [true, false, true]
+        );
+    }
+
+    #[test]
+    fn caps_retry_delay() {
+        assert!(is_due_after(MAX_RETRY_DELAY.as_secs(), 1000));
+    }
+}
