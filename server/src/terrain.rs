@@ -3,6 +3,8 @@
 /// 15 arc seconds per cell.
 pub const CELLS_PER_DEGREE: usize = 240;
 pub const VOID: i16 = i16::MIN;
+/// 10 ft.
+const ELEVATION_STEP_MM: u32 = 3048;
 
 /// Elevations in metres over one degree square, rows north to south. The outer samples lie on the
 /// square's edges.
@@ -52,7 +54,20 @@ fn find_maximum(elevations: impl Iterator<Item = i16>) -> i16 {
 }
 
 pub fn encode_cells(cells: &[i16]) -> Vec<u8> {
-    cells.iter().flat_map(|cell| cell.to_le_bytes()).collect()
+    cells
+        .iter()
+        .flat_map(|&cell| round_up_elevation(cell).to_le_bytes())
+        .collect()
+}
+
+/// Raises `elevation_m` to the last whole metre of its 10 ft step. Fewer distinct values compress
+/// better, and an altitude rounded up to 100 ft, such as the MSA, stays the same.
+fn round_up_elevation(elevation_m: i16) -> i16 {
+    let Ok(elevation_m) = u32::try_from(elevation_m) else {
+        return VOID;
+    };
+    let rounded_mm = (elevation_m * 1000).next_multiple_of(ELEVATION_STEP_MM);
+    i16::try_from(rounded_mm / 1000).unwrap_or(i16::MAX)
 }
 
 #[cfg(test)]
@@ -98,6 +113,20 @@ mod tests {
             .count();
 
         assert_eq!(peak_count, 1);
+    }
+
+    #[test]
+    fn rounding_never_lowers_terrain_or_changes_msa() {
+        let count_hundreds_of_feet = |meters: i16| (meters as u32 * 1000).div_ceil(30_480);
+        for elevation_m in 0..3000 {
+            let rounded_m = round_up_elevation(elevation_m);
+
+            assert!((elevation_m..=elevation_m + 3).contains(&rounded_m));
+            assert_eq!(
+                count_hundreds_of_feet(rounded_m),
+                count_hundreds_of_feet(elevation_m)
+            );
+        }
     }
 
     #[test]

@@ -11,7 +11,7 @@ const EAST_TILE_PATH: &str = "/skadi/N55/N55E015.hgt.gz";
 /// The bounds cover 14E and 15E, which have land, and 16E, which is open sea.
 async fn start_with_west_tile(pool: PgPool) -> TestApp {
     let app = TestApp::start_with(pool, &[("TERRAIN_BOUNDS", "55,14,56,17")]).await;
-    app.mock_skadi_tile(WEST_TILE_PATH, 300).await;
+    app.mock_skadi_tile(WEST_TILE_PATH, 304).await;
     app
 }
 
@@ -41,7 +41,7 @@ async fn serves_tile_as_little_endian_cells(pool: PgPool) {
     );
     assert_eq!(
         response.bytes().await.unwrap(),
-        300_i16.to_le_bytes().repeat(240 * 240)
+        304_i16.to_le_bytes().repeat(240 * 240)
     );
 }
 
