@@ -13,22 +13,22 @@ export interface SearchSources {
   aerodromes: readonly Aerodrome[];
   /** Published points and user points. */
   navPoints: readonly NavPoint[];
-  zones: readonly Zone[];
+  zones?: readonly Zone[];
 }
 
 export interface SearchIndex {
-  /** In default order: see `getSortKey`. */
+  /** In default order: see `getSortKey`. Zones come last. */
   items: SearchItem[];
   /** Items by the first `MIN_QUERY_LENGTH` characters of each key. */
   itemsByPrefix: Map<string, SearchItem[]>;
 }
 
 function getKindRank(item: SearchItem): number {
-  if (item.kind === 'aerodrome') {
-    const {icao, country} = item.aerodrome;
-    return (country === 'PL' ? 0 : 2) + (icao === null ? 1 : 0);
+  if (item.kind !== 'aerodrome') {
+    return 4;
   }
-  return item.kind === 'navPoint' ? 4 : 5;
+  const {icao, country} = item.aerodrome;
+  return (country === 'PL' ? 0 : 2) + (icao === null ? 1 : 0);
 }
 
 /** Polish aerodromes first; numbers in numeric order, so 2B precedes 10A. */
@@ -39,36 +39,16 @@ function getSortKey(item: SearchItem): string {
   return `${getKindRank(item)}${paddedKey}`;
 }
 
-function createItems({
-  aerodromes,
-  navPoints,
-  zones,
-}: SearchSources): SearchItem[] {
-  const aerodromesById = new Map(aerodromes.map(item => [item.id, item]));
-  const aerodromesByIcao = new Map(aerodromes.map(item => [item.icao, item]));
-  return [
-    ...aerodromes.map(createAerodromeItem),
-    ...navPoints.map(navPoint =>
-      createNavPointItem(
-        navPoint,
-        navPoint.aerodromeIds.flatMap(id => aerodromesById.get(id) ?? []),
-      ),
-    ),
-    ...zones.map(zone => {
-      const icao = /\bEP[A-Z]{2}\b/.exec(zone.name)?.[0] ?? '';
-      return createZoneItem(zone, aerodromesByIcao.get(icao) ?? null);
-    }),
-  ];
-}
-
-export function buildSearchIndex(sources: SearchSources): SearchIndex {
-  const items = createItems(sources)
+function sortItems(items: SearchItem[]): SearchItem[] {
+  return items
     .map(item => ({item, sortKey: getSortKey(item)}))
-    .sort(
-      (a, b) => Number(a.sortKey > b.sortKey) - Number(a.sortKey < b.sortKey),
+    .sort((a, b) =>
+      a.sortKey < b.sortKey ? -1 : Number(a.sortKey > b.sortKey),
     )
     .map(({item}) => item);
+}
 
+function indexItems(items: SearchItem[]): SearchIndex {
   const itemsByPrefix = new Map<string, SearchItem[]>();
   for (const item of items) {
     for (const key of item.keys) {
@@ -82,6 +62,45 @@ export function buildSearchIndex(sources: SearchSources): SearchIndex {
     }
   }
   return {items, itemsByPrefix};
+}
+
+/** Returns a new index. Zones change with the use plan, and the points' keys need no rebuild then. */
+export function addZones(
+  pointIndex: SearchIndex,
+  zones: readonly Zone[],
+): SearchIndex {
+  const aerodromesByIcao = new Map(
+    pointIndex.items
+      .filter(item => item.kind === 'aerodrome')
+      .map(({aerodrome}) => [aerodrome.icao, aerodrome]),
+  );
+  const zoneItems = zones.map(zone => {
+    const icao = /\bEP[A-Z]{2}\b/.exec(zone.name)?.[0] ?? '';
+    return createZoneItem(zone, aerodromesByIcao.get(icao) ?? null);
+  });
+  return indexItems([...pointIndex.items, ...sortItems(zoneItems)]);
+}
+
+export function buildSearchIndex({
+  aerodromes,
+  navPoints,
+  zones = [],
+}: SearchSources): SearchIndex {
+  const aerodromesById = new Map(
+    aerodromes.map(aerodrome => [aerodrome.id, aerodrome]),
+  );
+  const pointIndex = indexItems(
+    sortItems([
+      ...aerodromes.map(createAerodromeItem),
+      ...navPoints.map(navPoint =>
+        createNavPointItem(
+          navPoint,
+          navPoint.aerodromeIds.flatMap(id => aerodromesById.get(id) ?? []),
+        ),
+      ),
+    ]),
+  );
+  return zones.length === 0 ? pointIndex : addZones(pointIndex, zones);
 }
 
 /** Returns the items that can have a key starting with `key`. */

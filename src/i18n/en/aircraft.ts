@@ -4,7 +4,6 @@ export default {
   edit: 'Edit aircraft',
   emptyTitle: 'Add your first aircraft',
   emptyMessage: 'The planner uses its cruise speed and altitude for every leg.',
-  inUse: 'In the planner',
   registration: 'Registration',
   registrationPlaceholder: 'SP-ABC',
   type: 'Type',

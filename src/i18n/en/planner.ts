@@ -6,7 +6,6 @@ export default {
   noWindCorrection: 'No wind correction',
   airspaceOnRoute: 'Airspace on route',
   defaultsNotice: 'No aircraft selected. Using {{speed}} and {{altitude}}.',
-  choose: 'Choose',
   farFromPoland: 'More than 100 NM outside Poland',
   nextPointHint: 'Add the next point to see the leg.',
   empty: {
@@ -99,6 +98,7 @@ export default {
     subtitle: 'Airspace and NOTAMs are checked for this time.',
     now: 'Now',
     time: 'Local time in Poland',
+    planned: 'Take-off: {{day}}, {{time}}',
     useNow: 'Take off now',
     apply: 'Set time',
     expired: 'The planned take-off time has passed. Using the current time.',
@@ -124,7 +124,6 @@ export default {
     emptyTitle: 'No saved routes yet',
     emptyMessage: 'Plan a flight and tap Save to keep it here.',
     options: 'Options for {{name}}',
-    open: 'Open in the planner',
     showOnMap: 'Show on the map',
     rename: 'Rename',
     renameTitle: 'Rename route',

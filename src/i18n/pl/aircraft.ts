@@ -5,7 +5,6 @@ export default {
   emptyTitle: 'Dodaj swój pierwszy statek powietrzny',
   emptyMessage:
     'Jego prędkość przelotowa i wysokość posłużą do obliczenia odcinków trasy.',
-  inUse: 'Wybrany',
   registration: 'Znaki rejestracyjne',
   registrationPlaceholder: 'SP-ABC',
   type: 'Typ',

@@ -7,7 +7,6 @@ export default {
   airspaceOnRoute: 'Przestrzeń na trasie',
   defaultsNotice:
     'Nie wybrano statku powietrznego. Przyjęto {{speed}} i {{altitude}}.',
-  choose: 'Wybierz',
   farFromPoland: 'Ponad 100 NM od granic Polski',
   nextPointHint: 'Dodaj następny punkt, aby zobaczyć odcinek.',
   empty: {
@@ -102,6 +101,7 @@ export default {
     subtitle: 'Dla tej godziny sprawdzamy przestrzeń i NOTAM-y.',
     now: 'Teraz',
     time: 'Czas lokalny w Polsce',
+    planned: 'Start: {{day}}, {{time}}',
     useNow: 'Start teraz',
     apply: 'Ustaw godzinę',
     expired: 'Planowana godzina startu minęła. Przyjęto bieżący czas.',
@@ -127,7 +127,6 @@ export default {
     emptyTitle: 'Nie masz zapisanych tras',
     emptyMessage: 'Zaplanuj lot i wybierz Zapisz, aby zachować go tutaj.',
     options: 'Opcje trasy {{name}}',
-    open: 'Otwórz w planowaniu',
     showOnMap: 'Pokaż na mapie',
     rename: 'Zmień nazwę',
     renameTitle: 'Zmień nazwę trasy',

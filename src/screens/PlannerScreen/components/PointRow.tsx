@@ -6,20 +6,17 @@ import {View} from 'react-native';
 
 import {Badge} from '@/components/Badge';
 import {IconButton} from '@/components/IconButton';
-import {Text} from '@/components/Text';
 import {Touchable} from '@/components/Touchable';
 import {isFarFromPoland} from '@/domain/coordinates/coverage';
 import type {Leg} from '@/domain/route/legs';
 import type {RoutePoint} from '@/domain/route/route';
 import {useRouteEditor} from '@/hooks/useRouteEditor';
-import {mergeClassNames} from '@/utils/mergeClassNames';
 
 import type {OpenSheet} from '../plannerSheet';
 import {DragHandle} from './DragHandle';
 import {LegRow} from './LegRow';
+import {PointTitle} from './PointTitle';
 import {RouteRail} from './RouteRail';
-
-const MAX_CODE_LENGTH = 10;
 
 interface PointRowProps {
   point: RoutePoint;
@@ -39,7 +36,7 @@ export function PointRow({
 }: PointRowProps): ReactElement {
   const {t} = useTranslation('planner');
   const {applyEdit} = useRouteEditor();
-  const {label, name} = point;
+  const {label} = point;
 
   function movePoint(indexOffset: number): void {
     if (indexOffset < 0 ? index > 0 : leg !== undefined) {
@@ -65,15 +62,7 @@ export function PointRow({
           <Touchable
             className="min-h-11 flex-1 justify-center"
             onPress={() => onPress()}>
-            <Text
-              numberOfLines={2}
-              className={mergeClassNames(
-                'font-bold',
-                label.length <= MAX_CODE_LENGTH && 'text-lg',
-              )}>
-              {label}
-              {name !== null && <Text className="text-secondary"> {name}</Text>}
-            </Text>
+            <PointTitle point={point} />
           </Touchable>
           <IconButton
             icon={Copy}

@@ -5,7 +5,6 @@ import {View} from 'react-native';
 import {Notice} from '@/components/Notice';
 import {Text} from '@/components/Text';
 import {getCommonAltitudeFt} from '@/domain/route/performance';
-import {getLocalNoonMs} from '@/domain/route/takeOff';
 import {useActiveRoute} from '@/hooks/useActiveRoute';
 import {useFormatters} from '@/hooks/useFormatters';
 import {useNow} from '@/hooks/useNow';
@@ -19,13 +18,17 @@ export function FlightSettings({
   openSheet: OpenSheet;
 }): ReactElement {
   const {t} = useTranslation('planner');
-  const {formatSpeed, formatAltitude, formatLocalTime, formatLocalDay} =
-    useFormatters();
+  const {
+    formatSpeed,
+    formatAltitude,
+    formatLocalTime,
+    formatLocalAndUtcTime,
+    formatLocalDay,
+  } = useFormatters();
   const {route, aircraft, cruiseKt, defaultAltitudeFt, takeOff} =
     useActiveRoute();
   const nowMs = useNow();
   const commonAltitudeFt = getCommonAltitudeFt(route, defaultAltitudeFt);
-  const isToday = getLocalNoonMs(takeOff.timeMs) === getLocalNoonMs(nowMs);
 
   return (
     <View className="gap-2 px-4 pb-2">
@@ -51,9 +54,7 @@ export function FlightSettings({
           onPress={() => openSheet({name: 'altitude', legIndex: null})}
         />
         <SettingTile
-          label={
-            isToday ? t('takeOff.title') : formatLocalDay(takeOff.timeMs, nowMs)
-          }
+          label={t('takeOff.title')}
           value={
             takeOff.kind === 'planned'
               ? formatLocalTime(takeOff.timeMs)
@@ -67,6 +68,14 @@ export function FlightSettings({
           {t('defaultsNotice', {
             speed: formatSpeed(cruiseKt),
             altitude: formatAltitude(defaultAltitudeFt),
+          })}
+        </Text>
+      )}
+      {takeOff.kind === 'planned' && (
+        <Text className="text-sm text-secondary">
+          {t('takeOff.planned', {
+            day: formatLocalDay(takeOff.timeMs, nowMs),
+            time: formatLocalAndUtcTime(takeOff.timeMs),
           })}
         </Text>
       )}

@@ -1,4 +1,4 @@
-import {type ReactElement, memo, useMemo} from 'react';
+import {type ReactElement, memo, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Gesture} from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
@@ -40,8 +40,16 @@ export const PointList = memo(function PointListView({
   const showOnMap = useShowOnMap();
   const {route, legs} = useActiveRoute();
   const {applyEdit} = useRouteEditor();
+  // The list resets a dropped row only when it renders again, which a refused move does not cause.
+  const [refusedMoveCount, setRefusedMoveCount] = useState(0);
   // Vertical only, which leaves the horizontal back gesture to the navigator.
   const panGesture = useMemo(() => Gesture.Pan().activeOffsetY([-4, 4]), []);
+
+  function movePoint(fromIndex: number, toIndex: number): void {
+    if (!applyEdit({type: 'movePoint', fromIndex, toIndex})) {
+      setRefusedMoveCount(count => count + 1);
+    }
+  }
 
   function openPoint(point: RoutePoint): void {
     if (point.refKind === 'AERODROME' && point.refId !== null) {
@@ -59,10 +67,10 @@ export const PointList = memo(function PointListView({
       extraData={legs}
       panGesture={panGesture}
       keyboardShouldPersistTaps="handled"
-      keyExtractor={(_, index) => getPointKey(route.points, index)}
-      onReorder={({from, to}) =>
-        applyEdit({type: 'movePoint', fromIndex: from, toIndex: to})
+      keyExtractor={(_, index) =>
+        `${refusedMoveCount}:${getPointKey(route.points, index)}`
       }
+      onReorder={({from, to}) => movePoint(from, to)}
       ListHeaderComponent={
         isExpanded ? <FlightSettings openSheet={openSheet} /> : null
       }

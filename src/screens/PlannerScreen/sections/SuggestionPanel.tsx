@@ -1,17 +1,14 @@
-import Route from 'lucide-react-native/icons/route';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 
 import {useAerodromes} from '@/api/useAerodromes';
 import {useNavPoints} from '@/api/useNavPoints';
-import {IconTile} from '@/components/IconTile';
-import {ListRow} from '@/components/ListRow';
 import {Notice} from '@/components/Notice';
 import {SearchResultRow} from '@/components/search/SearchResultRow';
-import {isFarFromPoland} from '@/domain/coordinates/coverage';
 import type {PointInputError} from '@/domain/search/suggestPoints';
 
+import {PendingPoints} from '../components/PendingPoints';
 import type {PointInput} from '../hooks/usePointInput';
 
 export function SuggestionPanel({
@@ -57,17 +54,10 @@ export function SuggestionPanel({
           />
         ))}
       {suggestions.kind === 'points' && (
-        <>
-          <ListRow
-            title={suggestions.points.map(point => point.label).join(' → ')}
-            subtitle={t('input.addPoints', {count: suggestions.points.length})}
-            leading={<IconTile icon={Route} tone="brand" size={40} />}
-            onPress={() => addPoints(suggestions.points)}
-          />
-          {suggestions.points.some(isFarFromPoland) && (
-            <Notice message={t('farFromPoland')} />
-          )}
-        </>
+        <PendingPoints
+          points={suggestions.points}
+          onAdd={() => addPoints(suggestions.points)}
+        />
       )}
     </ScrollView>
   );

@@ -1,14 +1,19 @@
 import {useAtom} from 'jotai';
+import memoizeOne from 'memoize-one';
 import {useMemo} from 'react';
 
 import {recentSearchIdsAtom} from '@/atoms/recentSearches';
-import {MIN_QUERY_LENGTH} from '@/domain/search/searchIndex';
+import {MIN_QUERY_LENGTH, addZones} from '@/domain/search/searchIndex';
 import type {SearchCategory, SearchItem} from '@/domain/search/searchItem';
 import {type SearchHit, searchItems} from '@/domain/search/searchItems';
+import {useAirspace} from '@/hooks/useAirspace';
 import {useSearchIndex} from '@/hooks/useSearchIndex';
 import {useShowOnMap} from '@/hooks/useShowOnMap';
 
 const MAX_RECENT_COUNT = 10;
+
+// Memoised per module, so that the index outlives the screen.
+const getIndexWithZones = memoizeOne(addZones);
 
 interface SearchResults {
   /** Without a query, `hits` holds the recently selected items. */
@@ -22,7 +27,9 @@ export function useSearchResults(
   text: string,
   category: SearchCategory | null,
 ): SearchResults {
-  const index = useSearchIndex();
+  const pointIndex = useSearchIndex();
+  const zones = useAirspace().index?.zones;
+  const index = zones ? getIndexWithZones(pointIndex, zones) : pointIndex;
   const showOnMap = useShowOnMap();
   const [recentIds, setRecentIds] = useAtom(recentSearchIdsAtom);
   const queryText = text.trim().length >= MIN_QUERY_LENGTH ? text : '';
