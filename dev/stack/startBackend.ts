@@ -30,6 +30,7 @@ export interface BackendOptions {
   databaseUrl: string;
   /** Deletes the database and its storage directory first. */
   startsEmpty?: boolean;
+  cargoProfile?: 'dev' | 'release';
   apiPort: number;
   /** The port of the preview, for CORS. */
   previewPort?: number;
@@ -54,6 +55,7 @@ export async function startBackend(
   {
     databaseUrl,
     startsEmpty,
+    cargoProfile = 'dev',
     apiPort,
     previewPort,
     fakeProviders,
@@ -87,7 +89,7 @@ export async function startBackend(
   startRequiredService(lifecycle, {
     name: 'The server',
     program: 'cargo',
-    args: ['run'],
+    args: ['run', '--profile', cargoProfile],
     directory: SERVER_DIRECTORY,
     environment: {
       ...DEVELOPMENT_ENVIRONMENT,
