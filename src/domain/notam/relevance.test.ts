@@ -1,4 +1,6 @@
-import {getDestination} from '@/domain/geo';
+import fc from 'fast-check';
+
+import {getDestination, getDistanceToLegNm} from '@/domain/geo';
 import type {Notam} from '@/generated';
 
 import {
@@ -57,6 +59,32 @@ describe('findRouteNotams', () => {
     expect(
       getRouteRelation({...buildCircleNotam(80), locations: ['EPKT', 'EPKK']}),
     ).toEqual({kind: 'AERODROME'});
+  });
+
+  it('selects the same circles as measuring each one', () => {
+    const positionArbitrary = fc.record({
+      lat: fc.integer({min: 4900, max: 5500}).map(value => value / 100),
+      lon: fc.integer({min: 1400, max: 2400}).map(value => value / 100),
+    });
+    fc.assert(
+      fc.property(
+        positionArbitrary,
+        positionArbitrary,
+        positionArbitrary,
+        fc.nat(150),
+        (from, to, center, radiusNm) => {
+          const items = findRouteNotams(
+            [buildNotam({qCircle: {...center, radiusNm}})],
+            [from, to],
+            [],
+          );
+          expect(items.length === 1).toBe(
+            getDistanceToLegNm(center, from, to) - radiusNm <= 5,
+          );
+        },
+      ),
+      {seed: 20270111, numRuns: 2000},
+    );
   });
 
   it('sets FIR-wide items apart', () => {

@@ -1,14 +1,23 @@
-import {getDistanceNm} from '@/domain/geo';
+import {
+  densifyLeg,
+  doBoundingBoxesIntersect,
+  expandBoundingBox,
+  getBoundingBox,
+  getDistanceNm,
+} from '@/domain/geo';
 import type {Position} from '@/domain/geo';
 import type {Leg} from '@/domain/route/legs';
 import {findNearestLeg, getFlightWindow} from '@/domain/route/proximity';
 import type {RoutePoint} from '@/domain/route/route';
-import type {Aerodrome, Notam} from '@/generated';
+import type {Aerodrome, Notam, NotamCircle} from '@/generated';
 
 import {isInEffectDuring} from './schedule';
 
 export const POLISH_FIR_CODE = 'EPWW';
 const RELEVANT_DISTANCE_NM = 5;
+const LEG_SAMPLE_STEP_NM = 50;
+/** Covers the bulge of a great circle between two samples. */
+const BOX_MARGIN_NM = 1;
 
 export type NotamRelation =
   /** Issued for one of the selected aerodromes. */
@@ -46,12 +55,21 @@ export function findRouteNotams(
   points: readonly Position[],
   icaoCodes: readonly string[],
 ): RelevantNotam[] {
-  return findRelevantNotams(
-    notams,
-    icaoCodes,
-    center =>
-      findNearestLeg(center, points) ?? {distanceNm: Infinity, legIndex: null},
-  );
+  const legBoxes = points
+    .slice(1)
+    .map((to, index) =>
+      getBoundingBox(densifyLeg(points[index], to, LEG_SAMPLE_STEP_NM)),
+    );
+  return findRelevantNotams(notams, icaoCodes, circle => {
+    // Most circles are far from every leg, and comparing boxes costs much less than measuring.
+    const searchBox = expandBoundingBox(
+      getBoundingBox([circle]),
+      circle.radiusNm + RELEVANT_DISTANCE_NM + BOX_MARGIN_NM,
+    );
+    return legBoxes.some(box => doBoundingBoxesIntersect(box, searchBox))
+      ? findNearestLeg(circle, points)
+      : null;
+  });
 }
 
 export function findAerodromeNotams(
@@ -85,7 +103,7 @@ export function isDuringFlight(notam: Notam, legs: readonly Leg[]): boolean {
 function findRelevantNotams(
   notams: readonly Notam[],
   icaoCodes: readonly string[],
-  getProximity: (center: Position) => Proximity,
+  getProximity: (circle: NotamCircle) => Proximity | null,
 ): RelevantNotam[] {
   return notams.flatMap(notam => {
     const relation = getRelation(notam, icaoCodes, getProximity);
@@ -96,7 +114,7 @@ function findRelevantNotams(
 function getRelation(
   notam: Notam,
   icaoCodes: readonly string[],
-  getProximity: (center: Position) => Proximity,
+  getProximity: (circle: NotamCircle) => Proximity | null,
 ): NotamRelation | null {
   if (notam.locations.some(location => icaoCodes.includes(location))) {
     return {kind: 'AERODROME'};
@@ -108,6 +126,9 @@ function getRelation(
     return {kind: 'UNLOCATED'};
   }
   const proximity = getProximity(notam.qCircle);
+  if (!proximity) {
+    return null;
+  }
   const distanceNm = Math.max(0, proximity.distanceNm - notam.qCircle.radiusNm);
   return distanceNm <= RELEVANT_DISTANCE_NM
     ? {kind: 'NEARBY', distanceNm, legIndex: proximity.legIndex}
