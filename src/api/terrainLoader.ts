@@ -30,9 +30,9 @@ const DIRECTORY = STORAGE_DIRECTORIES.terrain;
 /** Each published terrain makes the route's analysis run again. */
 const TILES_PER_PUBLICATION = 24;
 
-/** A tile's file name is its content hash, so a stored file is never out of date. */
+/** A tile's URL holds its content hash, so a stored file is never out of date. */
 function getFileName(url: string): string {
-  return url.slice(url.lastIndexOf('/') + 1);
+  return url.replace(/[^\w.]/g, '-');
 }
 
 /** Downloads tiles into `storage`, reads them, and passes the terrain so far to `onChange`. */

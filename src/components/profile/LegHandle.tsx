@@ -93,7 +93,6 @@ export function LegHandle({
   });
 
   const gesture = Gesture.Pan()
-    .withTestId(`leg-drag-${legIndex}`)
     .enabled(!isLocked)
     .maxPointers(1)
     .activeOffsetY([-3, 3])

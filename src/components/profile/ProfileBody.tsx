@@ -67,6 +67,7 @@ export function ProfileBody({
     <>
       {isExpanded && <ProfileToolbar viewport={viewport} isLocked={isLocked} />}
       <View
+        testID="profile-chart"
         className="ml-1 mr-3"
         style={{height: plotHeight + AXIS_HEIGHT}}
         // A screen under another one can be laid out with no width.

@@ -1,22 +1,17 @@
-import {useFont} from '@shopify/react-native-skia';
 import {type ReactElement, useEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {useSharedValue} from 'react-native-reanimated';
 
-import labelFont from '@/assets/fonts/PretendardStd-SemiBold.ttf';
-import {
-  AXIS_HEIGHT,
-  getMaxAltitudeFt,
-  PROFILE_FONT_SIZE,
-} from '@/domain/profile';
+import {AXIS_HEIGHT, getMaxAltitudeFt} from '@/domain/profile';
 import type {RouteAnalysis} from '@/domain/routeAnalysis';
 
 import {ALTITUDE_AXIS_WIDTH, AltitudeAxis} from './AltitudeAxis';
 import type {ProfileAircraft} from './layers/AircraftMarker';
 import {type LegDrag, LegHandle} from './LegHandle';
 import {ProfileCanvas} from './ProfileCanvas';
+import {useLabelFont} from './useLabelFont';
 import {useProfileLayout} from './useProfileLayout';
 import type {ProfileViewport} from './useProfileViewport';
 
@@ -54,7 +49,7 @@ export function ProfileChart({
   onAltitudeChange,
 }: ProfileChartProps): ReactElement {
   const {t} = useTranslation('profile');
-  const font = useFont(labelFont, PROFILE_FONT_SIZE);
+  const font = useLabelFont();
   const drag = useSharedValue<LegDrag | null>(null);
   const {distanceNm} = analysis;
   const {zoom, startFraction, scrollToFraction, createGesture} = viewport;
@@ -86,7 +81,6 @@ export function ProfileChart({
   const gesture = useMemo(() => {
     const nmPerPoint = scale.distanceNm / scale.width;
     const tapGesture = Gesture.Tap()
-      .withTestId('profile-tap')
       .maxDistance(MAX_TAP_MOVEMENT)
       .runOnJS(true)
       .onStart(({x}) =>

@@ -123,15 +123,28 @@ export function placeProfileLabels(input: LabelInput): ProfileLabel[] {
       placeZoneLabel(placer, zone, input.getZoneLines(zone), obstacles),
     );
   const bottomY = scale.height - PROFILE_LINE_HEIGHT - 1;
+  const pointXs = input.pointsOnRoute.map(({routeNm}) => toX(scale, routeNm));
+  for (const x of pointXs) {
+    placer.reserveRect({
+      left: x - NAV_POINT_SIZE / 2,
+      right: x + NAV_POINT_SIZE / 2,
+      top: bottomY,
+      bottom: scale.height,
+    });
+  }
 
   placeZones(zonesInUse.filter(zone => zone.isConflict));
   for (const {left, right} of shapes.unknownTerrain) {
     const spareWidth =
       right - left - placer.measureWidth([input.unknownTerrainText]);
+    const corners = [bottomY, bottomY - PROFILE_LINE_HEIGHT - 3].map(y => ({
+      x: left + spareWidth / 2,
+      y,
+    }));
     placer.placeLabel(
       'note',
       [input.unknownTerrainText],
-      spareWidth < 0 ? [] : [{x: left + spareWidth / 2, y: bottomY}],
+      spareWidth < 0 ? [] : corners,
     );
   }
   for (const {left, right, y, msaFt} of shapes.msaBars) {
@@ -156,15 +169,6 @@ export function placeProfileLabels(input: LabelInput): ProfileLabel[] {
     }
   }
   placeZones(zonesInUse.filter(zone => !zone.isConflict));
-  const pointXs = input.pointsOnRoute.map(({routeNm}) => toX(scale, routeNm));
-  for (const x of pointXs) {
-    placer.reserveRect({
-      left: x - NAV_POINT_SIZE / 2,
-      right: x + NAV_POINT_SIZE / 2,
-      top: bottomY,
-      bottom: scale.height,
-    });
-  }
   input.pointsOnRoute.forEach(({navPoint: {code}}, index) => {
     const lefts = [
       pointXs[index] + NAV_POINT_SIZE,
