@@ -37,13 +37,18 @@ pub async fn list_fetched_locations(executor: impl PgExecutor<'_>) -> sqlx::Resu
         .await
 }
 
+/// Reads every source of codes, since each lacks some aerodromes that have NOTAMs.
 pub async fn list_polish_aerodrome_codes(
     executor: impl PgExecutor<'_>,
 ) -> sqlx::Result<Vec<String>> {
     sqlx::query_scalar!(
-        r#"SELECT icao AS "icao!" FROM aerodromes WHERE icao ~ '^EP[A-Z]{2}$'
-           UNION SELECT icao FROM aerodrome_charts
-           ORDER BY 1"#
+        r#"SELECT icao AS "icao!" FROM (
+               SELECT icao FROM aerodromes
+               UNION SELECT data ->> 'icao' FROM ourairports_aerodromes
+               UNION SELECT icao FROM aerodrome_charts
+           ) AS known
+           WHERE icao ~ '^EP[A-Z]{2}$'
+           ORDER BY icao"#
     )
     .fetch_all(executor)
     .await

@@ -107,6 +107,20 @@ async fn serves_old_notams_as_unavailable(pool: PgPool) {
 }
 
 #[sqlx::test]
+async fn requests_code_known_only_to_ourairports(pool: PgPool) {
+    let app = start_with_rows(pool, vec![build_row(1, "EPBD")]).await;
+    execute_sql(
+        &app,
+        r#"INSERT INTO ourairports_aerodromes (id, data) VALUES ('1', '{"icao": "EPBD"}')"#,
+    )
+    .await;
+
+    app.run_job(&JOB).await.unwrap();
+
+    assert_eq!(list_ids(&app).await, ["A0001/27"]);
+}
+
+#[sqlx::test]
 async fn reads_every_page(pool: PgPool) {
     let app = start_with_rows(pool, build_fir_rows(250)).await;
 

@@ -50,13 +50,16 @@ pub fn parse_charts(html: &str, page_url: &Url, effective_date: NaiveDate) -> Ve
         .collect()
 }
 
-/// Returns the rows with a five-letter name in the first cell and coordinates in the second.
+/// Returns the rows with a five-character name in the first cell and coordinates in the second.
 pub fn parse_ifr_points(html: &str) -> Vec<IfrPoint> {
     let document = parse_current_content(html);
     let named_rows = list_rows(&document).filter_map(|row| {
         let mut cells = row.child_elements().map(read_text);
         let code = cells.next()?.split(' ').next()?.to_owned();
-        let is_name_code = code.len() == 5 && code.bytes().all(|byte| byte.is_ascii_uppercase());
+        let is_name_code = code.len() == 5
+            && code
+                .bytes()
+                .all(|byte| byte.is_ascii_uppercase() || byte.is_ascii_digit());
         is_name_code.then_some((code, cells.next()?))
     });
     convert_records(
@@ -153,6 +156,13 @@ mod tests {
                <tr><td>PRICE LIST</td><td><a href="https://operator.test/prices.pdf"></a></td></tr>"#,
         );
         assert!(charts.is_empty());
+    }
+
+    #[test]
+    fn accepts_alphanumeric_point_name() {
+        let points =
+            parse_ifr_points("<table><tr><td>WA123</td><td>523000N 0201500E</td></tr></table>");
+        assert_eq!(points[0].code, "WA123");
     }
 
     #[test]
