@@ -52,8 +52,8 @@ export async function submitFuelReport(
 ): Promise<void> {
   await page.getByRole('button', {name: 'Report fuel point'}).click();
   const form = page.getByRole('group', {name: 'Fuel types'});
-  await page.getByRole('searchbox', {name: 'Aerodrome'}).fill('Konary');
-  await page.getByRole('searchbox', {name: 'Aerodrome'}).press('Enter');
+  await page.getByRole('textbox', {name: 'Aerodrome'}).fill('Konary');
+  await page.getByRole('textbox', {name: 'Aerodrome'}).press('Enter');
   await form.getByRole('checkbox', {name: 'Diesel'}).click();
   await page.getByRole('textbox', {name: 'Note (optional)'}).fill(note);
   await page.getByRole('button', {name: /send$/i}).click();

@@ -32,6 +32,9 @@ test('acceptance 12: a fuel point is pending for its submitter only, until it is
   await goBack(otherPage, 2);
   await openFuel(otherPage);
   await otherPage.getByRole('checkbox', {name: 'Pilot-reported'}).click();
+  await expect(
+    otherPage.getByRole('button', {name: /^EPPC.*Pilot-reported/}),
+  ).toBeVisible();
   await expect(otherPage.getByText(note)).toBeHidden();
 
   await backend.runSql(

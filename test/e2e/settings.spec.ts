@@ -39,3 +39,34 @@ test('explains IFR symbols, credits the sources and repeats the disclaimer', asy
     await goBack(page);
   }
 });
+
+test('keeps the other aircraft when one record is corrupt and one is from a newer version', async ({
+  app,
+  page,
+}) => {
+  const aircraft = {
+    id: 'a',
+    registration: 'SP-ABC',
+    type: 'C152',
+    cruiseKt: 95,
+    defaultAltFt: 2500,
+    silhouette: 'high-wing',
+    createdAt: '2026-06-01T12:00:00Z',
+    isDeleted: false,
+  };
+  await app.open({
+    records: {
+      'aircraft/a': aircraft,
+      'aircraft/b': 'corrupt',
+      'aircraft/c': {...aircraft, id: 'c', silhouette: 'airship'},
+    },
+  });
+  await page.getByRole('button', {name: 'More', exact: true}).click();
+  await page.getByRole('button', {name: /^Aircraft/}).click();
+  await expect(page.getByText('SP-ABC')).toBeVisible();
+
+  await goBack(page, 2);
+  await openSettings(page);
+  await page.getByRole('button', {name: 'Offline storage'}).click();
+  await expect(page.getByText(/could not be read: 2\./)).toBeVisible();
+});

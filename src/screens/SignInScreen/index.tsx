@@ -1,14 +1,10 @@
-import {useAtomValue} from 'jotai';
 import {useState, type ReactElement} from 'react';
-
-import {accountAtom} from '@/atoms/account';
 
 import type {SentCode} from './hooks/useCodeRequest';
 import {CodeStep} from './sections/CodeStep';
 import {EmailStep} from './sections/EmailStep';
 
 export default function SignInScreen(): ReactElement {
-  const account = useAtomValue(accountAtom);
   const [sentCode, setSentCode] = useState<SentCode | null>(null);
   const [isEditingEmail, setIsEditingEmail] = useState(true);
 
@@ -18,11 +14,7 @@ export default function SignInScreen(): ReactElement {
   }
 
   return sentCode === null || isEditingEmail ? (
-    <EmailStep
-      defaultEmail={sentCode?.email ?? account?.email ?? ''}
-      isSessionExpired={account?.isSessionExpired === true}
-      onCodeSent={showCodeStep}
-    />
+    <EmailStep lastSentCode={sentCode} onCodeSent={showCodeStep} />
   ) : (
     <CodeStep
       sentCode={sentCode}

@@ -43,7 +43,7 @@ export function AccountSection(): ReactElement {
       )}
       <ListRow
         title={t('reports:outbox.title')}
-        value={
+        subtitle={
           queuedItems.length > 0
             ? t('reports:outbox.queuedCount', {itemCount: queuedItems.length})
             : undefined

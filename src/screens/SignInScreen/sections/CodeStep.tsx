@@ -7,6 +7,7 @@ import {useAccountActions} from '@/api/session/useAccountActions';
 import {Button} from '@/components/Button';
 import {ScreenLayout} from '@/components/ScreenLayout';
 import {ScrollContent} from '@/components/ScrollContent';
+import {Text} from '@/components/Text';
 import {TextField} from '@/components/TextField';
 import {useAccountErrorText} from '@/hooks/useAccountErrorText';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
@@ -100,18 +101,19 @@ export function CodeStep({
           onChangeText={changeCode}
           error={errorText}
         />
-        <Button
-          variant="secondary"
-          size="small"
-          label={
-            remainingSeconds > 0
-              ? t('code.resendIn', {seconds: remainingSeconds})
-              : t('code.resend')
-          }
-          disabled={remainingSeconds > 0}
-          isLoading={codeRequest.isPending}
-          onPress={() => codeRequest.mutate(email, {onError: showError})}
-        />
+        {remainingSeconds > 0 ? (
+          <Text isTabular className="min-h-11 py-3 text-center text-secondary">
+            {t('code.resendIn', {seconds: remainingSeconds})}
+          </Text>
+        ) : (
+          <Button
+            variant="secondary"
+            size="small"
+            label={t('code.resend')}
+            isLoading={codeRequest.isPending}
+            onPress={() => codeRequest.mutate(email, {onError: showError})}
+          />
+        )}
         <Button
           variant="plain"
           size="small"

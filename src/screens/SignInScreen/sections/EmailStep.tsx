@@ -1,10 +1,12 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import {useAtomValue} from 'jotai';
 import Mail from 'lucide-react-native/icons/mail';
 import type {ReactElement} from 'react';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
+import {accountAtom} from '@/atoms/account';
 import {Button} from '@/components/Button';
 import {Notice} from '@/components/Notice';
 import {ScreenLayout} from '@/components/ScreenLayout';
@@ -21,27 +23,31 @@ const formSchema = z.object({
 });
 
 interface EmailStepProps {
-  defaultEmail: string;
-  isSessionExpired: boolean;
+  lastSentCode: SentCode | null;
   onCodeSent: (sentCode: SentCode) => void;
 }
 
 export function EmailStep({
-  defaultEmail,
-  isSessionExpired,
+  lastSentCode,
   onCodeSent,
 }: EmailStepProps): ReactElement {
   const {t} = useTranslation('account');
+  const account = useAtomValue(accountAtom);
   const getErrorText = useAccountErrorText();
   const codeRequest = useCodeRequest(onCodeSent);
   const {control, handleSubmit} = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: {email: defaultEmail},
+    defaultValues: {email: lastSentCode?.email ?? account?.email ?? ''},
   });
   const {field, fieldState} = useController({control, name: 'email'});
-  const submitEmail = handleSubmit(
-    ({email}) => codeRequest.isPending || codeRequest.mutate(email),
-  );
+  const submitEmail = handleSubmit(({email}) => {
+    if (email === lastSentCode?.email && Date.now() < lastSentCode.resendAtMs) {
+      // The server would refuse another code this soon, and the last one is still valid.
+      onCodeSent(lastSentCode);
+    } else if (!codeRequest.isPending) {
+      codeRequest.mutate(email);
+    }
+  });
   const requestErrorText = codeRequest.isError
     ? getErrorText(codeRequest.error)
     : undefined;
@@ -58,7 +64,7 @@ export function EmailStep({
         />
       }>
       <ScrollContent>
-        {isSessionExpired && <Notice message={t('sessionExpired')} />}
+        {account?.isSessionExpired && <Notice message={t('sessionExpired')} />}
         <StepHeading
           icon={Mail}
           title={t('email.heading')}
