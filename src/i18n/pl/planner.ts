@@ -51,7 +51,7 @@ export default {
       'Tej nocy zmienia się czas na letni, więc ta godzina nie istnieje.',
   },
   settings: {
-    aircraft: 'Statek',
+    aircraft: 'Maszyna',
     noAircraft: 'Brak',
     speed: 'Prędkość',
     allLegs: 'Wysokość',
@@ -98,7 +98,7 @@ export default {
   },
   takeOff: {
     title: 'Start',
-    subtitle: 'Dla tej godziny sprawdzamy przestrzeń i NOTAM-y.',
+    subtitle: 'Godzina analizy przestrzeni i NOTAM.',
     now: 'Teraz',
     time: 'Czas lokalny w Polsce',
     planned: 'Start: {{day}}, {{time}}',

@@ -6,11 +6,8 @@ import {addAircraftAtom} from '@/atoms/aircraft';
 import {editRouteAtom} from '@/atoms/route';
 import {createCoordinatePoint} from '@/domain/route/routePoint';
 
+import {pressButton} from '../../../test/pressButton';
 import {renderScreen} from '../../../test/renderWithProviders';
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', {name}));
-}
 
 /** Opens the editor of an aircraft that the route being edited uses. */
 async function openEditor(): Promise<ReturnType<typeof createStore>> {

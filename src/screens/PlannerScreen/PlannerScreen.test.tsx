@@ -7,6 +7,7 @@ import type {Route} from '@/domain/route/route';
 import {createAerodromePoint} from '@/domain/route/routePoint';
 
 import {getAerodrome} from '../../../dev/sampleData/aerodromes';
+import {pressButton} from '../../../test/pressButton';
 import {renderScreen} from '../../../test/renderWithProviders';
 
 /** Returns a function that reads the route being edited. */
@@ -30,10 +31,6 @@ function typePoint(text: string): void {
     screen.getByLabelText('Aerodrome, point or coordinates'),
     text,
   );
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', {name}));
 }
 
 async function enterLegAltitude(text: string): Promise<void> {

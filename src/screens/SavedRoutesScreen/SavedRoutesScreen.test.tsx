@@ -6,6 +6,7 @@ import {saveRouteAtom, savedRoutesAtom} from '@/atoms/savedRoutes';
 import {createEmptyRoute} from '@/domain/route/route';
 import {createCoordinatePoint} from '@/domain/route/routePoint';
 
+import {pressButton} from '../../../test/pressButton';
 import {renderScreen} from '../../../test/renderWithProviders';
 
 const ROUTE = {
@@ -21,12 +22,6 @@ function renderSavedRoutes(): ReturnType<typeof createStore> {
   return renderScreen('SavedRoutes', {store}).store;
 }
 
-async function pressButtons(...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) {
-    fireEvent.press(await screen.findByRole('button', {name}));
-  }
-}
-
 /** A new store reads the stored records again. */
 function getStoredNames(): string[] {
   return createStore()
@@ -37,7 +32,7 @@ function getStoredNames(): string[] {
 
 it('opens a route in the planner', async () => {
   const store = renderSavedRoutes();
-  await pressButtons(/^Coast/);
+  await pressButton(/^Coast/);
   await screen.findByRole('button', {name: 'Confirm'});
   expect(store.get(activeRouteAtom)).toMatchObject({
     id: 'coast',
@@ -47,36 +42,36 @@ it('opens a route in the planner', async () => {
 
 it('saves an opened route as a new one and keeps the original', async () => {
   renderSavedRoutes();
-  await pressButtons(/^Coast/, 'Save');
+  await pressButton(/^Coast/, 'Save');
   fireEvent.changeText(
     await screen.findByLabelText('Route name'),
     'Coast back',
   );
-  await pressButtons('Save as a new route');
+  await pressButton('Save as a new route');
   await screen.findByText('Saved “Coast back”');
   expect(getStoredNames()).toEqual(['Coast', 'Coast back']);
 });
 
 it('renames a route', async () => {
   renderSavedRoutes();
-  await pressButtons('Options for Coast', 'Rename');
+  await pressButton('Options for Coast', 'Rename');
   fireEvent.changeText(await screen.findByLabelText('Route name'), ' Łeba ');
-  await pressButtons('Save');
+  await pressButton('Save');
   await screen.findByText('Łeba');
   expect(getStoredNames()).toEqual(['Łeba']);
 });
 
 it('duplicates a route', async () => {
   renderSavedRoutes();
-  await pressButtons('Options for Coast', 'Duplicate');
+  await pressButton('Options for Coast', 'Duplicate');
   expect(getStoredNames()).toEqual(['Coast', 'Coast (copy)']);
 });
 
 it('deletes a route only after confirmation', async () => {
   renderSavedRoutes();
-  await pressButtons('Options for Coast', 'Delete');
+  await pressButton('Options for Coast', 'Delete');
   await screen.findByText('Delete “Coast”?');
   expect(getStoredNames()).toEqual(['Coast']);
-  await pressButtons('Delete');
+  await pressButton('Delete');
   expect(getStoredNames()).toEqual([]);
 });

@@ -21,7 +21,7 @@ export function SettingTile({
   return (
     <Touchable
       aria-label={`${label}: ${value}`}
-      className="min-h-12 max-w-full grow justify-center rounded-control border border-outline px-2.5 py-1.5"
+      className="min-h-12 max-w-full grow justify-center rounded-control border border-outline px-2 py-1.5"
       onPress={() => onPress()}>
       <Text className="text-xs text-secondary">{label}</Text>
       <Text

@@ -32,7 +32,7 @@ export function FlightSettings({
 
   return (
     <View className="gap-2 px-4 pb-2">
-      <View className="flex-row flex-wrap gap-2">
+      <View className="flex-row flex-wrap gap-1.5">
         <SettingTile
           label={t('settings.aircraft')}
           value={aircraft?.registration ?? t('settings.noAircraft')}

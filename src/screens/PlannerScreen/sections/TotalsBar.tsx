@@ -28,12 +28,16 @@ export function TotalsBar({onSave}: {onSave: () => void}): ReactElement {
         </Text>
       </View>
       <Button
+        size="small"
+        className="min-h-12"
         variant="secondary"
         label={t('common:save')}
         disabled={!isComplete}
         onPress={onSave}
       />
       <Button
+        size="small"
+        className="min-h-12"
         label={t('confirm')}
         disabled={!isComplete}
         onPress={() => showOnMap({kind: 'route'})}
