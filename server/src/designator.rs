@@ -4,6 +4,8 @@ use std::sync::LazyLock;
 
 use regex::Regex;
 
+use crate::text::collapse_whitespace;
+
 // A sector letter after a space counts only at the end or before a bracket; elsewhere it is the
 // first word of the zone's name, as in `EPD51 K/MIĘDZYRZECZA`.
 static NUMBERED_ZONE: LazyLock<Regex> = LazyLock::new(|| {
@@ -16,11 +18,7 @@ static TRAFFIC_ZONE: LazyLock<Regex> = LazyLock::new(|| {
 /// Returns the designator that `text` starts with, in the spelling of PANSA's use plan:
 /// `TS 02B` gives `EPTS2B`, and `ATZ EPGL A` gives `ATZ EPGLA`.
 pub fn normalize_designator(text: &str) -> Option<String> {
-    let text = text
-        .split_whitespace()
-        .collect::<Vec<_>>()
-        .join(" ")
-        .to_uppercase();
+    let text = collapse_whitespace(text).to_uppercase();
     if let Some(parts) = TRAFFIC_ZONE.captures(&text) {
         let sector = parts
             .get(2)

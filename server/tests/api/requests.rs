@@ -1,7 +1,7 @@
 //! Errors, limits and CORS, which all routes share.
 
 use reqwest::{Method, Response};
-use serde_json::Value;
+use serde_json::{Value, json};
 use sqlx::PgPool;
 
 use crate::support::TestApp;
@@ -37,6 +37,58 @@ async fn names_invalid_query_parameter(pool: PgPool) {
             Some("plan"),
         )
         .await;
+    }
+}
+
+#[sqlx::test]
+async fn names_invalid_body_field(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let id = uuid::Uuid::new_v4();
+
+    for body in [
+        json!({"id": id, "kind": "IDEA"}),
+        json!({"id": id, "kind": "IDEA", "text": 7}),
+        json!({"id": id, "kind": "IDEA", "text": "a\u{0}b"}),
+    ] {
+        let response = app
+            .request(Method::POST, "/feedback")
+            .json(&body)
+            .send()
+            .await
+            .unwrap();
+
+        assert_error(response, 422, "invalid_field", Some("text")).await;
+    }
+}
+
+#[sqlx::test]
+async fn refuses_body_over_64_kib(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+    let body = json!({"text": "a".repeat(64 * 1024)});
+
+    let response = app
+        .request(Method::POST, "/feedback")
+        .json(&body)
+        .send()
+        .await
+        .unwrap();
+
+    assert_error(response, 413, "body_too_large", Some("body")).await;
+}
+
+#[sqlx::test]
+async fn refuses_body_that_is_not_json(pool: PgPool) {
+    let app = TestApp::start(pool).await;
+
+    for (content_type, status, code) in [
+        ("application/json", 400, "malformed_json"),
+        ("text/plain", 415, "unsupported_media_type"),
+    ] {
+        let request = app
+            .request(Method::POST, "/feedback")
+            .header("content-type", content_type);
+
+        assert_error(request.body("{").send().await.unwrap(), status, code, None).await;
     }
 }
 

@@ -1,5 +1,7 @@
 //! Clean-up of the names in the exports.
 
+use crate::text::collapse_whitespace;
+
 /// Polish prepositions and abbreviations that stay in lower case inside a place name.
 const LOWER_CASE_WORDS: [&str; 10] = ["w", "we", "k", "n", "i", "im", "na", "nad", "pod", "koło"];
 
@@ -10,12 +12,7 @@ pub fn clean_text(text: &str) -> String {
         .map(|character| u8::try_from(character).ok())
         .collect();
     let repaired = latin1_bytes.and_then(|bytes| String::from_utf8(bytes).ok());
-    repaired
-        .as_deref()
-        .unwrap_or(text)
-        .split_whitespace()
-        .collect::<Vec<_>>()
-        .join(" ")
+    collapse_whitespace(repaired.as_deref().unwrap_or(text))
 }
 
 /// Turns `KRAKÓW/BALICE` into `Kraków-Balice`. A name that has lower-case letters is kept.
