@@ -41,6 +41,7 @@ export function createFakeServices(
     apiUrl: 'http://api.test',
     appVersion: '1.2.3',
     MapView: FakeMapView,
+    PdfView: () => null,
     location: {
       getPermission: async () => 'GRANTED',
       requestPermission: async () => 'GRANTED',

@@ -5,6 +5,7 @@ import PreviewMapView from './map/PreviewMapView';
 import {pickFile, saveFile} from './previewFileDialogs';
 import {previewFileStorage} from './previewFileStorage';
 import {previewLocation} from './previewLocation';
+import {PreviewPdfView} from './PreviewPdfView';
 
 const SECRET_KEY = 'preview.keychain';
 
@@ -15,6 +16,7 @@ export const previewServices: PlatformServices = {
     process.env.API_URL!,
   appVersion: packageJson.version,
   MapView: PreviewMapView,
+  PdfView: PreviewPdfView,
   location: previewLocation,
   fileStorage: previewFileStorage,
   keychain: {

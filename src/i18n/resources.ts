@@ -1,3 +1,7 @@
+import aerodromeEn from './en/aerodrome';
+import aipEn from './en/aip';
+import aerodromePl from './pl/aerodrome';
+import aipPl from './pl/aip';
 import flightPlanEn from './en/flightPlan';
 import flightPlanPl from './pl/flightPlan';
 import airspaceEn from './en/airspace';
@@ -31,6 +35,8 @@ import weatherPl from './pl/weather';
 export const resources = {
   en: {
     common: commonEn,
+    aerodrome: aerodromeEn,
+    aip: aipEn,
     flightPlan: flightPlanEn,
     account: accountEn,
     fuel: fuelEn,
@@ -47,6 +53,8 @@ export const resources = {
   },
   pl: {
     common: commonPl,
+    aerodrome: aerodromePl,
+    aip: aipPl,
     flightPlan: flightPlanPl,
     account: accountPl,
     fuel: fuelPl,

@@ -3,6 +3,8 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type {AipDocument} from '@/domain/aip/aipDocument';
+
 export type ScreenParams = {
   Onboarding: undefined;
   Map: undefined;
@@ -20,6 +22,7 @@ export type ScreenParams = {
   Notam: undefined;
   Aerodrome: {aerodromeId: string};
   Aip: undefined;
+  Pdf: {document: AipDocument};
   Fuel: undefined;
   FuelReport: {aerodromeId?: string} | undefined;
   ErrorReport: {aerodromeId: string};

@@ -1,6 +1,7 @@
 import type {FileStorage} from './FileStorage';
 import type {LocationService} from './LocationService';
 import type {MapViewComponent} from './MapView';
+import type {PdfViewComponent} from './PdfView';
 
 export interface PickedFile {
   name: string;
@@ -27,6 +28,7 @@ export interface PlatformServices {
   apiUrl: string;
   appVersion: string;
   MapView: MapViewComponent;
+  PdfView: PdfViewComponent;
   location: LocationService;
   fileStorage: FileStorage;
   keychain: Keychain;

@@ -11,6 +11,7 @@ import {nativeFileStorage} from './nativeFileStorage';
 import {nativeKeychain} from './nativeKeychain';
 import {nativeLocation} from './nativeLocation';
 import NativeMapView from './NativeMapView';
+import {NativePdfView} from './NativePdfView';
 import {pickFile} from './pickFile';
 import {shareFile, shareText} from './share';
 import {subscribeToUncaughtErrors} from './uncaughtErrors';
@@ -19,6 +20,7 @@ export const nativeServices: PlatformServices = {
   apiUrl: getApiUrl(),
   appVersion: getVersion(),
   MapView: NativeMapView,
+  PdfView: NativePdfView,
   location: nativeLocation,
   fileStorage: nativeFileStorage,
   keychain: nativeKeychain,
