@@ -58,6 +58,8 @@ const ZONE_TYPE_SYNONYMS: Partial<Record<ZoneType, string[]>> = {
   TSA: ['TS', 'EPTSA'],
   TRA: ['TR', 'EPTRA'],
 };
+const PHONETIC_LETTER_PATTERN =
+  /^(al(f|ph)a|bravo|charlie|delta|echo|foxtrot|golf|hotel|india|juliett?|kilo|lima|mike|november|oscar|papa|quebec|romeo|sierra|tango|uniform|victor|whiske?y|xray|yankee|zulu)$/;
 const ZONE_NAME_PREFIX_PATTERN =
   /^(?:EP(?:TSA?|TRA?|[DRP])(?= ?\d)|(?:M?CTR|M?TMA|M?ATZ|TSA|TRA|MRT)(?![A-Z]))/i;
 
@@ -88,14 +90,19 @@ export function createNavPointItem(
 ): NavPointItem {
   const point = createNavPoint(navPoint);
   const codeKey = createKey(navPoint.code);
+  // Charts and typed routes shorten NOVEMBER to N.
+  const letterKeys =
+    navPoint.kind === 'VFR' && PHONETIC_LETTER_PATTERN.test(codeKey)
+      ? [codeKey[0]]
+      : [];
   return {
     kind: 'navPoint',
     id: `navPoint:${navPoint.id}`,
     category: 'POINT',
     label: point.label,
     position: point,
-    exactKeys: [codeKey, createKey(point.label)],
-    keys: [codeKey, ...createWordKeys(navPoint.name)],
+    exactKeys: [codeKey, createKey(point.label), ...letterKeys],
+    keys: [codeKey, ...createWordKeys(navPoint.name), ...letterKeys],
     contextKeys: parentAerodromes.flatMap(({icao, name}) =>
       createWordKeys(`${icao ?? ''} ${name}`),
     ),
