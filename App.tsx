@@ -3,6 +3,7 @@ import './global.css';
 import {useState, type ReactElement} from 'react';
 
 import {createApiClient} from '@/api/apiClient';
+import {useAipPrefetch} from '@/api/useAip';
 import {useAutomaticRefresh} from '@/api/useAutomaticRefresh';
 import {AppProviders} from '@/AppProviders';
 import {ErrorBoundary} from '@/components/ErrorBoundary';
@@ -36,6 +37,7 @@ function BackgroundTasks(): null {
   useOutboxSender();
   useDiagnostics();
   useAutomaticRefresh();
+  useAipPrefetch();
   useTerrainDownload();
   return null;
 }

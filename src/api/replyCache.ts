@@ -43,6 +43,10 @@ export function writeCachedReply<Body>(
   cacheStorage.set(`${cacheKey}:metadata`, JSON.stringify(metadata));
 }
 
+export function hasCachedReply(cacheKey: string): boolean {
+  return cacheStorage.contains(`${cacheKey}:metadata`);
+}
+
 export function removeCachedReply(cacheKey: string): void {
   cacheStorage.remove(`${cacheKey}:metadata`);
   cacheStorage.remove(`${cacheKey}:body`);

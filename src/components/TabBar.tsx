@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useRef, type ReactElement} from 'react';
 import {ScrollView} from 'react-native';
 
 import {mergeClassNames} from '@/utils/mergeClassNames';
@@ -13,14 +13,29 @@ interface TabBarProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
+/** A chosen tab scrolls to this distance from the left edge, which brings the following tabs into view. */
+const SELECTED_TAB_INSET = 100;
+
 /** Tabs share the width, and scroll when they do not fit. */
 export function TabBar<Value extends string>({
   tabs,
   value,
   onChange,
 }: TabBarProps<Value>): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const tabOffsetsRef = useRef(new Map<Value, number>());
+
+  function selectTab(tabValue: Value): void {
+    const offset = tabOffsetsRef.current.get(tabValue) ?? 0;
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(0, offset - SELECTED_TAB_INSET),
+    });
+    onChange(tabValue);
+  }
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
@@ -33,9 +48,12 @@ export function TabBar<Value extends string>({
             key={tab.value}
             role="tab"
             aria-selected={isSelected}
-            onPress={() => onChange(tab.value)}
+            onPress={() => selectTab(tab.value)}
+            onLayout={event =>
+              tabOffsetsRef.current.set(tab.value, event.nativeEvent.layout.x)
+            }
             className={mergeClassNames(
-              'min-h-11 grow flex-row items-center justify-center gap-1.5 border-b-2 px-3',
+              'min-h-11 grow flex-row items-center justify-center gap-1.5 border-b-2 px-2',
               isSelected ? 'border-foreground' : 'border-transparent',
             )}>
             <Text
