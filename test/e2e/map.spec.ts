@@ -2,6 +2,7 @@ import type {Locator, Page} from '@playwright/test';
 
 import {interpolatePosition} from '@/domain/geo';
 
+import {createNavPointsResponse} from '../../dev/fakeApi/fixtures';
 import {getAerodrome} from '../../dev/sampleData/aerodromes';
 import {expect, SCENARIO, test} from './fixtures';
 import {
@@ -16,6 +17,9 @@ import {
 const EPPT = getAerodrome('EPPT');
 const EPKA = getAerodrome('EPKA');
 const EPPC = getAerodrome('EPPC');
+const ECHO = createNavPointsResponse(Date.now()).navPoints.find(
+  ({id}) => id === 'epkk-echo',
+)!;
 const OPEN_COUNTRY = {lat: 50.85, lon: 19.9};
 
 function getButton(page: Page, name: string | RegExp): Locator {
@@ -104,7 +108,8 @@ test('a route is built on the map from an aerodrome, a point and a position', as
   page,
 }) => {
   await app.open({route: ['EPKA']});
-  await centerMapOn(page, getAerodrome('EPKK'), 9.5);
+  await centerMapOn(page, ECHO, 11);
+  await expect(getButton(page, /^Route point/)).toHaveCount(0);
   await getButton(page, 'VFR point ECHO').click();
   await getButton(page, 'Add to route').click();
   await expect(getButton(page, /^Plan flight, EPKA → ECHO/)).toBeVisible();

@@ -15,6 +15,7 @@ const PAN_THRESHOLD_PT = 6;
 
 interface Gesture {
   start: ScreenPoint;
+  startTimeMs: number;
   previous: ScreenPoint;
   state: 'PRESSED' | 'PANNING' | 'HANDLED';
   isOnMarker: boolean;
@@ -43,6 +44,11 @@ export function usePointerGestures(
     return ended;
   }
 
+  function reportLongPress(current: Gesture): void {
+    current.state = 'HANDLED';
+    props.onLongPress?.(getPositionAt(getViewport(), current.start));
+  }
+
   return {
     onPointerDownCapture: event => {
       endGesture();
@@ -54,13 +60,14 @@ export function usePointerGestures(
       const start = getPoint(event);
       const current: Gesture = {
         start,
+        startTimeMs: event.timeStamp,
         previous: start,
         state: 'PRESSED',
         isOnMarker: target.closest('[data-marker]') !== null,
-        longPressTimer: setTimeout(() => {
-          current.state = 'HANDLED';
-          props.onLongPress?.(getPositionAt(getViewport(), start));
-        }, LONG_PRESS_DURATION_MS),
+        longPressTimer: setTimeout(
+          () => reportLongPress(current),
+          LONG_PRESS_DURATION_MS,
+        ),
       };
       gesture.current = current;
     },
@@ -89,8 +96,15 @@ export function usePointerGestures(
       }
       current.previous = point;
     },
-    onPointerUpCapture: () => {
+    onPointerUpCapture: event => {
       const ended = endGesture();
+      // A busy page delivers input events before its overdue timers.
+      if (
+        ended?.state === 'PRESSED' &&
+        event.timeStamp - ended.startTimeMs >= LONG_PRESS_DURATION_MS
+      ) {
+        reportLongPress(ended);
+      }
       isClickSuppressed.current = ended !== null && ended.state !== 'PRESSED';
       if (ended?.state === 'PRESSED' && !ended.isOnMarker) {
         recognizePress(getPositionAt(getViewport(), ended.start), ended.start);

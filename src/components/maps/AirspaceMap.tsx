@@ -102,10 +102,11 @@ export function AirspaceMap({ref, ...props}: AirspaceMapProps): ReactElement {
 
   const areAerodromesPressable = props.onAerodromePress !== undefined;
   const arePointsPressable = props.onPointPress !== undefined;
-  const cameraHeadingDeg = viewport?.camera.headingDeg ?? 0;
+  const {zoom, headingDeg: cameraHeadingDeg} =
+    viewport?.camera ?? POLAND_CAMERA;
   const airspaceLayer = useMemo(
-    () => overlays && createAirspaceLayer(overlays, colors),
-    [overlays, colors],
+    () => overlays && createAirspaceLayer(overlays, zoom, colors),
+    [overlays, zoom, colors],
   );
   const routeLayer = useMemo(
     () => createRouteLayer(routePoints, activeLegIndex, colors),

@@ -1,4 +1,5 @@
 import type {ActivityState} from '@/domain/airspace';
+import {isEquipmentZone} from '@/domain/mapOverlays';
 import type {ZoneType} from '@/generated';
 import type {ColorToken, ThemeColors} from '@/theme';
 
@@ -45,11 +46,16 @@ const ACTIVE: Emphasis = {
   strokeOpacity: 1,
   fillOpacity: 0.13,
 };
-/** TMA sectors stack, so their fills would add up. */
+// TMA, RMZ and TMZ sectors stack, so their fills would add up.
 const ACTIVE_TMA: Emphasis = {
   strokeWidth: 1.2,
   strokeOpacity: 0.75,
   fillOpacity: 0.025,
+};
+const ACTIVE_EQUIPMENT_ZONE: Emphasis = {
+  strokeWidth: 1.2,
+  strokeOpacity: 0.75,
+  fillOpacity: 0.015,
 };
 const INACTIVE: Emphasis = {
   strokeWidth: 0.8,
@@ -124,9 +130,14 @@ export function getZoneStyle(
       emphasis === ACTIVE ? SELECTED : {...SELECTED, fillOpacity: 0.05},
     );
   }
+  if (emphasis === ACTIVE && type === 'TMA') {
+    return createStyle(color, ACTIVE_TMA);
+  }
   return createStyle(
     color,
-    type === 'TMA' && emphasis === ACTIVE ? ACTIVE_TMA : emphasis,
+    emphasis === ACTIVE && isEquipmentZone(type)
+      ? ACTIVE_EQUIPMENT_ZONE
+      : emphasis,
   );
 }
 

@@ -1,5 +1,6 @@
 import {doBoundingBoxesIntersect, getGeometryBoundingBox} from '@/domain/geo';
 
+import {isEquipmentZone} from './equipmentZones';
 import {MarkerPlacer} from './markerPlacer';
 import type {
   AreaShapes,
@@ -89,7 +90,16 @@ function placeMarkers(
   );
   placeNavPoints(placer, input, ['VFR']);
   placeAreaLabels(placer, input);
-  placeZoneLabels(placer, input, zones);
+  placeZoneLabels(
+    placer,
+    input,
+    zones.filter(({zone}) => !isEquipmentZone(zone.type)),
+  );
+  placeZoneLabels(
+    placer,
+    input,
+    zones.filter(({zone}) => isEquipmentZone(zone.type)),
+  );
   placeAerodromes(
     placer,
     input,

@@ -1,5 +1,6 @@
 export * from './buildMapOverlays';
 export * from './collisionGrid';
+export * from './equipmentZones';
 export * from './findSnapPoint';
 export * from './labelMetrics';
 export * from './layerSettings';

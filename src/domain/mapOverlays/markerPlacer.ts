@@ -115,14 +115,15 @@ export class MarkerPlacer {
   }
 
   /**
-   * Reserves the first of `sides` that is free, preferring one that is on the screen and crosses
-   * no zone edge. The layout has no label if every side is taken.
+   * Reserves the first of `sides` that is free, preferring one that is on the screen and, unless
+   * the label is opaque, crosses no zone edge. The layout has no label if every side is taken.
    */
   placeLabel(
     point: ScreenPoint,
     symbolRadius: number,
     size: Size,
     sides: readonly LabelSide[],
+    isOpaque = false,
   ): MarkerLayout {
     const freeOptions = sides
       // The gap keeps a label off its own symbol, which may be reserved already.
@@ -135,7 +136,7 @@ export class MarkerPlacer {
       ({rect}) => rect.left >= 0 && rect.right <= this.screen.right,
     );
     const option =
-      unclippedOptions.find(({rect}) => !this.crossesEdge(rect)) ??
+      unclippedOptions.find(({rect}) => isOpaque || !this.crossesEdge(rect)) ??
       unclippedOptions.at(0) ??
       freeOptions.at(0);
     if (!option) {

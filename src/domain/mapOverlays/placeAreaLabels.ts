@@ -7,6 +7,7 @@ import {
 } from '@/domain/geo';
 
 import {doRectsOverlap, getAnchoredRect, type Rect} from './collisionGrid';
+import {isEquipmentZone} from './equipmentZones';
 import {getTextLabelSize, truncateLabel} from './labelMetrics';
 import {createLabelLayout} from './markerLayout';
 import type {MarkerPlacer} from './markerPlacer';
@@ -25,7 +26,7 @@ const MIN_ZOOM_BY_STATE: Record<ActivityState, number> = {
 const MIN_OUTSIDE_LABEL_ZOOM = 8.4;
 const OUTSIDE_LABEL_GAP_PT = 5;
 const MIN_LABELLED_SIZE_PT = 8;
-const MAX_ZONE_LABEL_COUNT = 30;
+const MAX_ZONE_LABEL_COUNT = 24;
 
 const FRACTIONS = [0.5, 0.35, 0.65, 0.2, 0.8, 0.05, 0.95];
 /** Relative positions to try inside a zone's rectangle, nearest to its centre first. */
@@ -172,7 +173,9 @@ export function placeZoneLabels(
     if (labelCount === MAX_ZONE_LABEL_COUNT) {
       return;
     }
-    if (!isSelected && input.viewport.camera.zoom < MIN_ZOOM_BY_STATE[state]) {
+    const minZoom =
+      MIN_ZOOM_BY_STATE[isEquipmentZone(zone.type) ? 'INACTIVE' : state];
+    if (!isSelected && input.viewport.camera.zoom < minZoom) {
       continue;
     }
     const rect = projectBoundingBox(placer, getZoneBoundingBox(zone));

@@ -38,7 +38,7 @@ const MIN_ZOOM_BY_POINT_KIND: Record<NavPointKind, number> = {
   USER: 6,
   VFR: 8.3,
   NAVAID: 8.6,
-  IFR: 9.2,
+  IFR: 9.9,
 };
 
 /** Also the order of placement: an aerodrome that appears earlier wins a collision. */
@@ -51,6 +51,10 @@ function getMinZoom({kind, icao, country}: Aerodrome): number {
   return country === 'PL'
     ? minZoom
     : Math.max(minZoom + 0.5, MIN_ZOOM_WITH_ICAO_CODE);
+}
+
+function getRunwayLengthM({runways}: Aerodrome): number {
+  return runways.reduce((sumM, {lengthM}) => sumM + (lengthM ?? 0), 0);
 }
 
 function getAerodromeLabelSize({
@@ -85,7 +89,8 @@ export function selectAerodromes(
     .sort(
       (first, second) =>
         Number(second.isPinned) - Number(first.isPinned) ||
-        first.minZoom - second.minZoom,
+        first.minZoom - second.minZoom ||
+        getRunwayLengthM(second.aerodrome) - getRunwayLengthM(first.aerodrome),
     )
     .map(({aerodrome}) => aerodrome);
 }

@@ -42,6 +42,7 @@ export function placeRoutePoints(
         ROUTE_POINT_RADIUS,
         getRouteLabelSize(label),
         isRepeated ? [] : LABEL_SIDES,
+        true,
       ),
     });
   });

@@ -25,7 +25,7 @@ const POINT_ZOOM = 10;
 const OWN_POSITION_ZOOM = 8.6;
 
 /** Room for the labels of the outermost points and for the floating buttons. */
-const FIT_MARGINS: EdgeInsets = {top: 24, right: 76, bottom: 48, left: 48};
+const FIT_MARGINS: EdgeInsets = {top: 16, right: 76, bottom: 72, left: 48};
 const COUNTRY_MARGINS: EdgeInsets = {top: 0, right: 6, bottom: 24, left: 6};
 
 type Target = Pick<MapFit, 'bounds' | 'maxZoom'>;

@@ -8,7 +8,11 @@ import {
   sortZonesForSheet,
 } from '@/domain/airspace';
 import type {Position} from '@/domain/geo';
-import {createProjection, getPositionAt} from '@/domain/mapOverlays';
+import {
+  createProjection,
+  getPositionAt,
+  isEquipmentZone,
+} from '@/domain/mapOverlays';
 import {useAirspace} from '@/hooks/useAirspace';
 
 import {ZONE_SHEET_HEIGHT_FRACTION, type MapSheet} from '../mapSheet';
@@ -52,7 +56,11 @@ export function useMapSheets(
 
   function openZoneSheet(position: Position): void {
     const zones = index
-      ? findZonesAt(index, position, zone => !isInformationZone(zone))
+      ? findZonesAt(
+          index,
+          position,
+          zone => !isInformationZone(zone) && !isEquipmentZone(zone.type),
+        )
       : [];
     setSheet({
       kind: 'zones',
