@@ -10,6 +10,8 @@ pub mod encoding;
 pub mod http;
 pub mod jobs;
 pub mod location_code;
+#[cfg(all(target_os = "linux", target_env = "gnu"))]
+mod memory;
 pub mod models;
 pub mod notam;
 pub mod notifications;

@@ -44,6 +44,8 @@ pub async fn run(config: Config) -> Result<(), StartError> {
     let pool = db::connect_and_migrate(&config.database).await?;
     let state = Arc::new(AppState::new(config, pool)?);
     spawn_signal_handler(state.clone())?;
+    #[cfg(all(target_os = "linux", target_env = "gnu"))]
+    tokio::spawn(crate::memory::trim_heap_periodically());
     let mut scheduler = jobs::start_scheduler(state.clone()).await?;
     serve(state, listener).await?;
     Ok(scheduler.shutdown().await?)
