@@ -45,3 +45,8 @@ textarea {
 [data-testid^='drag-handle'] {
   touch-action: none;
 }
+
+/* react-native-web ignores a Switch's thumbColor while it is on, and paints the thumb teal. */
+div:has(> input[role='switch']) > [style*='rgb(0, 150, 136)'] {
+  background-color: #fff !important;
+}

@@ -18,6 +18,7 @@ interface ProfileBodyProps {
   isExpanded: boolean;
   aircraft?: ProfileAircraft;
   isLocked: boolean;
+  minPlotHeight: number;
 }
 
 /** The plot takes what the map's controls and the panel's other rows leave of the window. */
@@ -45,13 +46,13 @@ export function ProfileBody({
   isExpanded,
   aircraft,
   isLocked,
+  minPlotHeight,
 }: ProfileBodyProps): ReactElement {
   const {applyEdit} = useRouteEditor();
   const viewport = useProfileViewport();
-  const plotHeight = getPlotHeight(
-    useWindowDimensions().height,
-    isExpanded,
-    isLocked,
+  const plotHeight = Math.max(
+    minPlotHeight,
+    getPlotHeight(useWindowDimensions().height, isExpanded, isLocked),
   );
   const [width, setWidth] = useState(0);
   const [tap, setTap] = useState<ProfileTap | null>(null);
@@ -90,7 +91,7 @@ export function ProfileBody({
       </View>
       <View className="px-2 pt-0.5">
         <ProfileLegend isComplete={isExpanded && !isLocked} />
-        <DataFooter className="pb-1 pt-0.5" />
+        {!isLocked && <DataFooter className="pb-1 pt-0.5" />}
       </View>
       {shownTap && (
         <RouteLocationSheet

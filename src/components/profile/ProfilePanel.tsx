@@ -19,12 +19,15 @@ interface ProfilePanelProps {
   aircraft?: ProfileAircraft;
   /** For Fly mode: a lower plot, and no change of altitudes. */
   isLocked?: boolean;
+  /** For a panel beside the map, which has the whole height of the window. */
+  minPlotHeight?: number;
 }
 
 /** The side view of the active route. It sets its own height, and renders nothing without a leg. */
 export function ProfilePanel({
   aircraft,
   isLocked = false,
+  minPlotHeight = 0,
 }: ProfilePanelProps): ReactElement | null {
   const {t} = useTranslation('profile');
   const analysis = useProfileAnalysis(aircraft?.distanceNm);
@@ -66,6 +69,7 @@ export function ProfilePanel({
           isExpanded={isExpanded}
           aircraft={aircraft}
           isLocked={isLocked}
+          minPlotHeight={minPlotHeight}
         />
       )}
       <AltitudeSheet

@@ -1,6 +1,7 @@
 import {doBoundingBoxesIntersect, getGeometryBoundingBox} from '@/domain/geo';
 
 import {isEquipmentZone} from './equipmentZones';
+import {SYMBOL_SIZE} from './labelMetrics';
 import {MarkerPlacer} from './markerPlacer';
 import type {
   AreaShapes,
@@ -89,6 +90,12 @@ function placeMarkers(
     ),
   );
   placeNavPoints(placer, input, ['VFR']);
+  if (input.selectedPosition) {
+    placer.reserveSymbol(
+      placer.project(input.selectedPosition),
+      SYMBOL_SIZE / 2,
+    );
+  }
   placeAreaLabels(placer, input);
   placeZoneLabels(
     placer,

@@ -11,7 +11,7 @@ import type {Aerodrome, Geometry, NavPoint, ZoneType} from '@/generated';
 import type {LayerSettings} from './layerSettings';
 import type {MarkerLayout} from './markerLayout';
 import type {PolygonShape} from './simplifyGeometry';
-import type {Viewport} from './viewport';
+import type {EdgeInsets, Viewport} from './viewport';
 
 /** A weather badge on the aerodrome with this ICAO code. */
 export interface StationOverlay {
@@ -29,6 +29,8 @@ export interface AreaOverlay {
 
 export interface OverlayInput {
   viewport: Viewport;
+  /** The edges of the view that controls cover; labels of zones and areas stay out of them. */
+  coveredInsets: EdgeInsets;
   layerSettings: LayerSettings;
   /** `null` until the zones are loaded. */
   zoneIndex: ZoneIndex | null;
@@ -36,6 +38,8 @@ export interface OverlayInput {
   /** These zones and the selected one are drawn whatever the filters and the zoom. */
   conflictZoneIds: ReadonlySet<string>;
   selectedZoneId: string | null;
+  /** A position that the screen marks; labels of zones and areas avoid it. */
+  selectedPosition: Position | null;
   aerodromes: readonly Aerodrome[];
   /** Drawn before other aerodromes, whatever the filters and the zoom. */
   pinnedAerodromeIds: ReadonlySet<string>;

@@ -12,7 +12,12 @@ import {getTextLabelSize, truncateLabel} from './labelMetrics';
 import {createLabelLayout} from './markerLayout';
 import type {MarkerPlacer} from './markerPlacer';
 import type {AreaLabelMarker, OverlayInput, ZoneOverlay} from './overlayTypes';
-import {getPositionAt, type ScreenPoint, type Size} from './viewport';
+import {
+  getPositionAt,
+  type EdgeInsets,
+  type ScreenPoint,
+  type Size,
+} from './viewport';
 
 const MIN_ZOOM_BY_STATE: Record<ActivityState, number> = {
   ACTIVE: 7,
@@ -74,16 +79,21 @@ function isClear(
 
 function findInsidePoint(
   placer: MarkerPlacer,
+  insets: EdgeInsets,
   geometry: AreaGeometry,
   rect: Rect,
   size: Size,
 ): ScreenPoint | undefined {
-  const left = Math.max(rect.left, 0) + size.width / 2;
-  const top = Math.max(rect.top, 0) + size.height / 2;
+  const left = Math.max(rect.left, insets.left) + size.width / 2;
+  const top = Math.max(rect.top, insets.top) + size.height / 2;
   const width =
-    Math.min(rect.right, placer.screen.right) - size.width / 2 - left;
+    Math.min(rect.right, placer.screen.right - insets.right) -
+    size.width / 2 -
+    left;
   const height =
-    Math.min(rect.bottom, placer.screen.bottom) - size.height / 2 - top;
+    Math.min(rect.bottom, placer.screen.bottom - insets.bottom) -
+    size.height / 2 -
+    top;
   if (width < 0 || height < 0) {
     return undefined;
   }
@@ -126,13 +136,14 @@ function isLabelCandidate(placer: MarkerPlacer, rect: Rect): boolean {
 /** Returns whether a position was found that crosses no edge, route leg or other label. */
 function placeLabel(
   placer: MarkerPlacer,
+  insets: EdgeInsets,
   geometry: AreaGeometry,
   rect: Rect,
   content: LabelContent,
 ): boolean {
   const size = getTextLabelSize(content.lines);
   const point =
-    findInsidePoint(placer, geometry, rect, size) ??
+    findInsidePoint(placer, insets, geometry, rect, size) ??
     findOutsidePoint(placer, rect, size);
   if (point) {
     placer.reserveLabel(getAnchoredRect(point, size));
@@ -148,12 +159,12 @@ function placeLabel(
 
 export function placeAreaLabels(
   placer: MarkerPlacer,
-  {areas}: OverlayInput,
+  {areas, coveredInsets}: OverlayInput,
 ): void {
   for (const {key, geometry, label} of areas) {
     const rect = projectBoundingBox(placer, getGeometryBoundingBox(geometry));
     if (isLabelCandidate(placer, rect)) {
-      placeLabel(placer, geometry, rect, {
+      placeLabel(placer, coveredInsets, geometry, rect, {
         key: `areaLabel:${key}`,
         zoneType: null,
         isInactive: false,
@@ -183,15 +194,21 @@ export function placeZoneLabels(
       const name = truncateLabel(
         LEADING_DESIGNATOR_PATTERN.exec(zone.name)?.[0] ?? zone.name,
       );
-      const isPlaced = placeLabel(placer, zone.geometry, rect, {
-        key: `zoneLabel:${zone.id}`,
-        zoneType: zone.type,
-        isInactive: state !== 'ACTIVE' && state !== 'UNKNOWN',
-        lines: [
-          state === 'UNKNOWN' ? `${name} ?` : name,
-          input.formatZoneLimits(zone),
-        ],
-      });
+      const isPlaced = placeLabel(
+        placer,
+        input.coveredInsets,
+        zone.geometry,
+        rect,
+        {
+          key: `zoneLabel:${zone.id}`,
+          zoneType: zone.type,
+          isInactive: state !== 'ACTIVE' && state !== 'UNKNOWN',
+          lines: [
+            state === 'UNKNOWN' ? `${name} ?` : name,
+            input.formatZoneLimits(zone),
+          ],
+        },
+      );
       labelCount += Number(isPlaced);
     }
   }

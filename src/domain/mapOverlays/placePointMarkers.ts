@@ -18,9 +18,11 @@ const AERODROME_RADIUS = 10;
 const NAV_POINT_RADIUS = 8;
 const LABEL_SIDES: LabelSide[] = ['bottom', 'top', 'right', 'left'];
 
+/** The source lists several regional airports as ordinary civil aerodromes. */
+const LARGE_RUNWAY_LENGTH_M = 2400;
 const MIN_ZOOM_WITH_ICAO_CODE = 6.8;
 /** Below this zoom the weather and fuel badges would hide the airspace. */
-const MIN_BADGE_ZOOM = 6.3;
+const MIN_BADGE_ZOOM = 7;
 
 const MIN_ZOOM_BY_AERODROME_KIND: Record<AerodromeKind, number> = {
   INTERNATIONAL: 0,
@@ -42,8 +44,13 @@ const MIN_ZOOM_BY_POINT_KIND: Record<NavPointKind, number> = {
 };
 
 /** Also the order of placement: an aerodrome that appears earlier wins a collision. */
-function getMinZoom({kind, icao, country}: Aerodrome): number {
-  const kindMinZoom = MIN_ZOOM_BY_AERODROME_KIND[kind];
+function getMinZoom({kind, icao, country, runways}: Aerodrome): number {
+  const isLarge =
+    kind === 'CIVIL' &&
+    icao !== null &&
+    runways.some(({lengthM}) => (lengthM ?? 0) >= LARGE_RUNWAY_LENGTH_M);
+  const kindMinZoom =
+    MIN_ZOOM_BY_AERODROME_KIND[isLarge ? 'INTERNATIONAL' : kind];
   const minZoom =
     icao !== null && kind !== 'CLOSED' && kind !== 'HELIPORT'
       ? Math.min(kindMinZoom, MIN_ZOOM_WITH_ICAO_CODE)

@@ -2,6 +2,7 @@ import {
   findZonesInBox,
   getZoneActivity,
   getZoneBoundingBox,
+  isWideNotamArea,
   type ActivityState,
   type AirspaceZone,
 } from '@/domain/airspace';
@@ -60,7 +61,10 @@ function findCandidates(input: OverlayInput): Candidate[] {
   )) {
     const isRequired =
       zone.id === input.selectedZoneId || input.conflictZoneIds.has(zone.id);
-    if (!isRequired && isZoneFilteredOut(zone, layerSettings)) {
+    if (
+      !isRequired &&
+      (isWideNotamArea(zone) || isZoneFilteredOut(zone, layerSettings))
+    ) {
       continue;
     }
     const {state} = getZoneActivity(zone, planView.timeline, planView.window);

@@ -51,7 +51,7 @@ export default function MapScreen(): ReactElement {
               paddingTop: insets.top,
               paddingBottom: homeBarInset,
             }}>
-            <ProfilePanel />
+            <ProfilePanel minPlotHeight={height / 2} />
           </ScrollView>
         )}
       </View>

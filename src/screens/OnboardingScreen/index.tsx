@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import AppIcon from '@/assets/appIcon.svg';
 import {Button} from '@/components/Button';
 import {Disclaimer} from '@/components/Disclaimer';
 import {Statement} from '@/components/Statement';
@@ -32,19 +33,26 @@ export default function OnboardingScreen(): ReactElement {
         </View>
         <View className="-mt-5 items-center rounded-t-sheet bg-surface">
           <View className="w-full max-w-[520px] gap-5 px-5 pb-3 pt-6">
-            <View>
-              <Text role="heading" className="font-bold text-3xl">
-                {t(
-                  isDisclaimerStep
-                    ? 'onboarding.appName'
-                    : 'onboarding.locationTitle',
-                )}
-              </Text>
+            <View className="flex-row items-center gap-3">
               {isDisclaimerStep && (
-                <Text className="text-secondary">
-                  {t('onboarding.tagline')}
-                </Text>
+                <View className="overflow-hidden rounded-card">
+                  <AppIcon width={56} height={56} />
+                </View>
               )}
+              <View className="flex-1">
+                <Text role="heading" className="font-bold text-3xl">
+                  {t(
+                    isDisclaimerStep
+                      ? 'onboarding.appName'
+                      : 'onboarding.locationTitle',
+                  )}
+                </Text>
+                {isDisclaimerStep && (
+                  <Text className="text-secondary">
+                    {t('onboarding.tagline')}
+                  </Text>
+                )}
+              </View>
             </View>
             {isDisclaimerStep ? (
               <Disclaimer />

@@ -8,6 +8,7 @@ import {userPointsAtom} from '@/atoms/userPoints';
 import type {PlanView} from '@/domain/airspace';
 import {
   buildMapOverlays,
+  NO_INSETS,
   type MapOverlays,
   type OverlayInput,
   type Viewport,
@@ -25,7 +26,9 @@ const NO_ITEMS: readonly never[] = [];
 export type OverlayOptions = Partial<
   Pick<
     OverlayInput,
+    | 'coveredInsets'
     | 'selectedZoneId'
+    | 'selectedPosition'
     | 'pinnedAerodromeIds'
     | 'fuelAerodromeIds'
     | 'stations'
@@ -43,7 +46,9 @@ export function useMapOverlays(
   viewport: Viewport | null,
   routePoints: readonly RoutePoint[],
   {
+    coveredInsets = NO_INSETS,
     selectedZoneId = null,
+    selectedPosition = null,
     pinnedAerodromeIds = NO_IDS,
     fuelAerodromeIds = NO_IDS,
     stations = NO_ITEMS,
@@ -72,11 +77,13 @@ export function useMapOverlays(
       viewport &&
       buildMapOverlays({
         viewport,
+        coveredInsets,
         layerSettings,
         zoneIndex,
         planView,
         conflictZoneIds,
         selectedZoneId,
+        selectedPosition,
         aerodromes,
         pinnedAerodromeIds,
         fuelAerodromeIds,
@@ -95,11 +102,13 @@ export function useMapOverlays(
       }),
     [
       viewport,
+      coveredInsets,
       layerSettings,
       zoneIndex,
       planView,
       conflictZoneIds,
       selectedZoneId,
+      selectedPosition,
       aerodromes,
       pinnedAerodromeIds,
       fuelAerodromeIds,

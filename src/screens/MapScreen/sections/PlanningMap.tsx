@@ -1,5 +1,5 @@
 import {useAtomValue, useSetAtom} from 'jotai';
-import {useEffect, useRef, type ReactElement} from 'react';
+import {useEffect, useMemo, useRef, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -20,6 +20,8 @@ import {OpenSheet} from '../modals/OpenSheet';
 import {MapButtons} from './MapButtons';
 import {TOP_BAR_HEIGHT, TopBar} from './TopBar';
 
+const CAPTION_HEIGHT = 36;
+
 /** The map with its floating controls and sheets. Other views cover `bottomInset` points of it. */
 export function PlanningMap({
   bottomInset,
@@ -35,10 +37,20 @@ export function PlanningMap({
   const saveCamera = useSetAtom(mapCameraAtom);
   const setFocus = useSetAtom(mapFocusAtom);
   const {focus, fit, initialCamera} = useFocusFit(topInset);
+  const coveredInsets = useMemo(
+    () => ({
+      top: topInset,
+      bottom: bottomInset + CAPTION_HEIGHT,
+      left: 0,
+      right: 0,
+    }),
+    [topInset, bottomInset],
+  );
   const editing = useMapEditing(map);
   const sheets = useMapSheets(map, topInset);
   const zoneSheet = sheets.sheet?.kind === 'zones' ? sheets.sheet : null;
-  const selectionLayer = useSelectionLayer(focus, zoneSheet?.position ?? null);
+  const selectedPosition = zoneSheet?.position ?? null;
+  const selectionLayer = useSelectionLayer(focus, selectedPosition);
 
   // After Fly mode the map opens where it was left, not on an old focus.
   useEffect(() => () => setFocus(null), [setFocus]);
@@ -65,11 +77,13 @@ export function PlanningMap({
         initialCamera={initialCamera}
         fit={fit}
         attributionInset={bottomInset}
+        coveredInsets={coveredInsets}
         isRouteEditable
         selectedZoneId={
           zoneSheet?.selectedZoneId ??
           (focus?.kind === 'zone' ? focus.zoneId : null)
         }
+        selectedPosition={selectedPosition}
         highlightedGeometry={focus?.kind === 'geometry' ? focus.geometry : null}
         fuelAerodromeIds={showsFuel ? fuelAerodromeIds : undefined}
         stations={stations}

@@ -13,8 +13,9 @@ import {useIsDarkTheme, useThemeColors} from '@/theme';
 
 const ZONES: {type: ZoneType; state: ActivityState; path: string}[] = [
   {type: 'TRA', state: 'INACTIVE', path: 'M-10 70L96 44L128 112L30 150Z'},
-  {type: 'MRT', state: 'INACTIVE', path: 'M150 -10L168 -10L420 214L408 230Z'},
+  {type: 'MRT', state: 'INACTIVE', path: 'M72 -80L90 -80L420 214L408 230Z'},
   {type: 'TSA', state: 'INACTIVE', path: 'M330 190L420 170L420 300L310 270Z'},
+  {type: 'D', state: 'ACTIVE', path: 'M22 -28L70 -46L98 -10L66 22L28 10Z'},
   {
     type: 'TMA',
     state: 'ACTIVE',
@@ -42,9 +43,9 @@ const ZONES: {type: ZoneType; state: ActivityState; path: string}[] = [
   },
 ];
 const FOREST_PATH =
-  'M-20 10Q60 -20 110 20T60 110T-20 120ZM120 230Q170 190 200 240T330 300H110ZM330 130Q400 110 420 150V210Q350 210 330 130Z';
+  'M-20 10Q60 -20 110 20T60 110T-20 120ZM90 290Q130 220 190 270T330 320Q400 340 380 400H60Q60 330 90 290ZM330 130Q400 110 420 150V210Q350 210 330 130Z';
 const RIVER_PATH =
-  'M-10 176C50 150 80 176 128 150S190 96 214 60S230 10 262 -10';
+  'M-10 176C50 150 80 176 128 150S190 96 214 60S230 10 262 -10S300 -50 310 -80';
 const ROUTE_POINTS = [
   {x: 66, y: 214},
   {x: 196, y: 172},
@@ -68,9 +69,9 @@ export function ChartIllustration({
       style={StyleSheet.absoluteFill}
       width="100%"
       height="100%"
-      viewBox="0 0 390 290"
+      viewBox="0 -70 390 450"
       preserveAspectRatio="xMidYMid slice">
-      <Rect width={390} height={290} fill={baseColors.land} />
+      <Rect y={-70} width={390} height={450} fill={baseColors.land} />
       <Path d={FOREST_PATH} fill={baseColors.forest} />
       <Path
         d={RIVER_PATH}
