@@ -17,6 +17,7 @@ import {
   type ProfileScale,
   type ProfileShapes,
   type TextMeasurer,
+  thinPointsOnRoute,
   toY,
 } from '@/domain/profile';
 import type {RouteAnalysis} from '@/domain/routeAnalysis';
@@ -59,7 +60,7 @@ export function useProfileLayout(
   const {points} = useAtomValue(activeRouteAtom);
   const isTerrainLoading = useAtomValue(terrainStatusAtom) === 'LOADING';
   const navPoints = useNavPoints().data?.navPoints;
-  const pointsOnRoute = useMemo(
+  const allPointsOnRoute = useMemo(
     () => findPointsAlongRoute(navPoints ?? [], points),
     [navPoints, points],
   );
@@ -76,6 +77,7 @@ export function useProfileLayout(
       formatUtcRange,
     } = formatters;
     const shapes = buildProfileShapes(analysis, scale);
+    const pointsOnRoute = thinPointsOnRoute(allPointsOnRoute, scale);
     const altitudeTicks = getTicks(
       convertToDisplayUnit(scale.maxAltitudeFt, altitudeUnit),
       scale.height,
@@ -127,7 +129,7 @@ export function useProfileLayout(
     analysis,
     scale,
     points,
-    pointsOnRoute,
+    allPointsOnRoute,
     measureText,
     formatters,
     isTerrainLoading,

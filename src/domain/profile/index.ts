@@ -4,4 +4,4 @@ export * from './routeLocations';
 export * from './scale';
 export * from './shapes';
 export * from './terrainProfile';
-export * from './zoneLabels';
+export * from './obstacles';

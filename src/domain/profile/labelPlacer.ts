@@ -1,8 +1,6 @@
 import {CollisionGrid, type Rect, type ScreenPoint} from '@/domain/mapOverlays';
 import type {ZoneType} from '@/generated';
 
-import type {Polyline} from './shapes';
-
 export const PROFILE_FONT_SIZE = 10;
 export const PROFILE_LINE_HEIGHT = 12;
 
@@ -16,36 +14,16 @@ export interface LabelPlacer {
   measureWidth(lines: readonly string[]): number;
   /** Keeps every later label out of `rect`. */
   reserveRect(rect: Rect): void;
-  /** Adds the label at the first top-left corner where it touches no label and none of `avoidedLines`. */
+  /** Adds the label at the first top-left corner where it touches no label and nothing in `obstacles`. */
   placeLabel(
     kind: LabelKind,
     lines: string[],
     corners: readonly ScreenPoint[],
-    avoidedLines?: readonly Polyline[],
+    obstacles?: readonly CollisionGrid[],
   ): boolean;
 }
 
 const LABEL_GAP = 3;
-
-/** Tests each segment's bounding box, which is exact for the level and vertical lines that make up most of a profile. */
-function touchesLine(
-  line: Polyline,
-  {left, top, right, bottom}: Rect,
-): boolean {
-  for (let index = 1; index < line.length; index++) {
-    const start = line[index - 1];
-    const end = line[index];
-    const isApart =
-      (start.x < left && end.x < left) ||
-      (start.x > right && end.x > right) ||
-      (start.y < top && end.y < top) ||
-      (start.y > bottom && end.y > bottom);
-    if (!isApart) {
-      return true;
-    }
-  }
-  return false;
-}
 
 /** Labels stay between x = 0 and `width`. */
 export function createLabelPlacer(
@@ -57,7 +35,7 @@ export function createLabelPlacer(
     labels: [],
     measureWidth: lines => Math.max(...lines.map(measureText)),
     reserveRect: rect => grid.add(rect),
-    placeLabel(kind, lines, corners, avoidedLines = []) {
+    placeLabel(kind, lines, corners, obstacles = []) {
       const labelWidth = placer.measureWidth(lines);
       for (const {x, y} of labelWidth <= width ? corners : []) {
         const left = Math.max(0, Math.min(width - labelWidth, x));
@@ -67,10 +45,7 @@ export function createLabelPlacer(
           right: left + labelWidth,
           bottom: y + lines.length * PROFILE_LINE_HEIGHT,
         };
-        if (
-          grid.isFree(rect) &&
-          !avoidedLines.some(line => touchesLine(line, rect))
-        ) {
+        if (grid.isFree(rect) && obstacles.every(other => other.isFree(rect))) {
           grid.add({
             ...rect,
             left: rect.left - LABEL_GAP,

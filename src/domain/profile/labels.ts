@@ -7,15 +7,11 @@ import {
   type ProfileLabel,
   type TextMeasurer,
 } from './labelPlacer';
+import {createObstacles, isZoneInUse} from './obstacles';
 import type {PointOnRoute} from './routeLocations';
 import {type ProfileScale, toX} from './scale';
-import {
-  joinBars,
-  type LegBar,
-  type ProfileShapes,
-  type ZoneShape,
-} from './shapes';
-import {getZoneOutline, isZoneInUse, placeZoneLabel} from './zoneLabels';
+import {type LegBar, type ProfileShapes, type ZoneShape} from './shapes';
+import {isWideEnoughForLabel, placeZoneLabel} from './zoneLabels';
 
 /** The altitude pill in the middle of each leg that is wide enough. */
 export const PILL_WIDTH = 50;
@@ -23,6 +19,8 @@ export const PILL_HEIGHT = 20;
 /** Route points and distances, under the plot. */
 export const AXIS_HEIGHT = 2 * PROFILE_LINE_HEIGHT + 6;
 export const NAV_POINT_SIZE = 7;
+/** With more conflicts than this allows, names that cross zone edges would hide the blocks. */
+const MIN_WIDTH_PER_CONFLICT = 40;
 
 export interface LabelInput {
   shapes: ProfileShapes;
@@ -40,6 +38,29 @@ export interface LabelInput {
 
 export function hasRoomForPill({left, right}: LegBar): boolean {
   return right - left >= PILL_WIDTH;
+}
+
+/** The points whose symbols do not overlap at `scale`; VFR points take precedence. */
+export function thinPointsOnRoute(
+  points: readonly PointOnRoute[],
+  scale: ProfileScale,
+): PointOnRoute[] {
+  const isVfr = ({navPoint}: PointOnRoute): number =>
+    Number(navPoint.kind === 'VFR');
+  const kept: PointOnRoute[] = [];
+  for (const point of [...points].sort(
+    (first, second) => isVfr(second) - isVfr(first),
+  )) {
+    if (
+      kept.every(
+        ({routeNm}) =>
+          toX(scale, Math.abs(routeNm - point.routeNm)) > NAV_POINT_SIZE + 2,
+      )
+    ) {
+      kept.push(point);
+    }
+  }
+  return kept;
 }
 
 function placeAxisLabels(
@@ -101,27 +122,20 @@ export function placeProfileLabels(input: LabelInput): ProfileLabel[] {
   placeAxisLabels(placer, input);
   reserveLegBars(placer, shapes.legBars);
 
-  const groundPoints = shapes.minHeightLines.flat();
-  const lines = [
-    ...joinBars(shapes.legBars),
-    ...joinBars(shapes.msaBars),
-    ...shapes.transitionLines,
-    ...shapes.minHeightLines,
-  ];
+  const obstacles = createObstacles(shapes, scale.height);
   const zonesInUse = shapes.zones.filter(isZoneInUse);
-  const obstacles = {
-    lines,
-    zoneEdges: zonesInUse.map(getZoneOutline),
-    getGroundY: (left: number, right: number) =>
-      groundPoints.reduce(
-        (minY, {x, y}) => (x >= left && x <= right ? Math.min(minY, y) : minY),
-        scale.height,
-      ),
-  };
-  const placeZones = (zones: ZoneShape[]): void =>
-    zones.forEach(zone =>
-      placeZoneLabel(placer, zone, input.getZoneLines(zone), obstacles),
-    );
+  const conflicts = zonesInUse.filter(zone => zone.isConflict);
+  const placeZones = (zones: ZoneShape[], isRequired = false): void =>
+    zones
+      .filter(shape => shape.isConflict || isWideEnoughForLabel(shape))
+      .forEach(shape =>
+        placeZoneLabel(
+          placer,
+          {shape, lines: input.getZoneLines(shape), isRequired},
+          obstacles,
+          scale.height,
+        ),
+      );
   const bottomY = scale.height - PROFILE_LINE_HEIGHT - 1;
   const pointXs = input.pointsOnRoute.map(({routeNm}) => toX(scale, routeNm));
   for (const x of pointXs) {
@@ -133,7 +147,10 @@ export function placeProfileLabels(input: LabelInput): ProfileLabel[] {
     });
   }
 
-  placeZones(zonesInUse.filter(zone => zone.isConflict));
+  placeZones(
+    conflicts,
+    conflicts.length * MIN_WIDTH_PER_CONFLICT <= scale.width,
+  );
   for (const {left, right} of shapes.unknownTerrain) {
     const spareWidth =
       right - left - placer.measureWidth([input.unknownTerrainText]);
@@ -161,11 +178,11 @@ export function placeProfileLabels(input: LabelInput): ProfileLabel[] {
     );
     if (
       !placer.placeLabel('msa', text, corners, [
-        ...obstacles.zoneEdges,
-        ...lines,
+        obstacles.zoneEdges,
+        obstacles.lines,
       ])
     ) {
-      placer.placeLabel('msa', text, corners, lines);
+      placer.placeLabel('msa', text, corners, [obstacles.lines]);
     }
   }
   placeZones(zonesInUse.filter(zone => !zone.isConflict));
@@ -180,12 +197,7 @@ export function placeProfileLabels(input: LabelInput): ProfileLabel[] {
       lefts.map(x => ({x, y: bottomY})),
     );
   });
-  placeZones(
-    shapes.zones.filter(
-      zone =>
-        !isZoneInUse(zone) &&
-        !zonesInUse.some(other => other.zone === zone.zone),
-    ),
-  );
+  const idsInUse = new Set(zonesInUse.map(({zone}) => zone.id));
+  placeZones(shapes.zones.filter(({zone}) => !idsInUse.has(zone.id)));
   return placer.labels;
 }

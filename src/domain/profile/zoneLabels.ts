@@ -1,26 +1,25 @@
-import type {Rect, ScreenPoint} from '@/domain/mapOverlays';
+import type {CollisionGrid, Rect, ScreenPoint} from '@/domain/mapOverlays';
 
 import {type LabelPlacer, PROFILE_LINE_HEIGHT} from './labelPlacer';
-import type {Polyline, ZoneShape} from './shapes';
+import type {Obstacles} from './obstacles';
+import type {ZoneShape} from './shapes';
 
 const PADDING = 3;
 const COLUMN_FRACTIONS = [0, 0.5, 1];
-const MAX_ROW_COUNT = 8;
+const MAX_ROW_COUNT = 5;
+const MIN_LABELLED_WIDTH = 34;
 
-export function isZoneInUse({state}: ZoneShape): boolean {
-  return state === 'ACTIVE' || state === 'UNKNOWN';
+/** Rules out most blocks of a long route before their text is formatted and measured. */
+export function isWideEnoughForLabel({ceiling}: ZoneShape): boolean {
+  return ceiling[ceiling.length - 1].x - ceiling[0].x >= MIN_LABELLED_WIDTH;
 }
 
-export function getZoneOutline({ceiling, floor}: ZoneShape): Polyline {
-  return [...ceiling, ...[...floor].reverse(), ceiling[0]];
-}
-
-function getInnerRect({ceiling, floor}: ZoneShape): Rect {
+function getInnerRect({ceiling, floor}: ZoneShape, plotHeight: number): Rect {
   return {
     left: ceiling[0].x + PADDING,
     right: ceiling[ceiling.length - 1].x - PADDING,
     top: Math.max(0, ...ceiling.map(({y}) => y)) + 2,
-    bottom: Math.min(...floor.map(({y}) => y)) - 2,
+    bottom: Math.min(plotHeight, ...floor.map(({y}) => y)) - 2,
   };
 }
 
@@ -32,66 +31,67 @@ function getCorners(
 ): ScreenPoint[] {
   const spareHeight = rect.bottom - rect.top - labelHeight;
   const rowCount = Math.min(MAX_ROW_COUNT, Math.floor(spareHeight / 6) + 1);
-  return Array.from(
-    {length: Math.max(0, rowCount)},
-    (_, row) => rect.top + (spareHeight * row) / Math.max(1, rowCount - 1),
-  ).flatMap(y => lefts.map(x => ({x, y})));
+  const corners: ScreenPoint[] = [];
+  for (let row = 0; row < rowCount; row++) {
+    const y = rect.top + (spareHeight * row) / Math.max(1, rowCount - 1);
+    lefts.forEach(x => corners.push({x, y}));
+  }
+  return corners;
 }
 
-export interface ZoneLabelObstacles {
-  /** Never crossed: the terrain, the MSA and the flight. */
-  lines: Polyline[];
-  /** Crossed only by the name of a conflict that fits nowhere else. */
-  zoneEdges: Polyline[];
-  /** The y of the highest terrain + 500 ft between two x positions. */
-  getGroundY(left: number, right: number): number;
+export interface ZoneLabelRequest {
+  shape: ZoneShape;
+  lines: string[];
+  /** For a conflict: its name may stand beside the block and cross zone edges at once. */
+  isRequired: boolean;
 }
 
-/** Places as many of `lines` as fit inside the block. The name of a conflict may also stand beside it. */
+/** Places as many of the request's lines as fit. Only a conflict's label may stand beside its block, or cross another zone's edge. */
 export function placeZoneLabel(
   placer: LabelPlacer,
-  shape: ZoneShape,
-  lines: string[],
-  obstacles: ZoneLabelObstacles,
+  {shape, lines, isRequired}: ZoneLabelRequest,
+  obstacles: Obstacles,
+  plotHeight: number,
 ): void {
-  const rect = getInnerRect(shape);
-  rect.bottom = Math.min(
-    rect.bottom,
-    obstacles.getGroundY(rect.left, rect.right),
-  );
-  const allObstacles = [...obstacles.zoneEdges, ...obstacles.lines];
+  const rect = getInnerRect(shape, plotHeight);
   const placeLines = (
     lineCount: number,
-    isBeside: boolean,
-    avoidedLines: Polyline[],
+    side: 'inside' | 'beside',
+    avoided: CollisionGrid[],
   ): boolean => {
     const shownLines = lines.slice(0, lineCount);
     const width = placer.measureWidth(shownLines);
     const spareWidth = rect.right - rect.left - width;
-    if (spareWidth < 0 && !isBeside) {
+    if (spareWidth < 0 && side === 'inside') {
       return false;
     }
-    const lefts = isBeside
-      ? [rect.right + 2 * PADDING, rect.left - 2 * PADDING - width]
-      : COLUMN_FRACTIONS.map(fraction => rect.left + spareWidth * fraction);
+    const lefts =
+      side === 'inside'
+        ? COLUMN_FRACTIONS.map(fraction => rect.left + spareWidth * fraction)
+        : [rect.right + 2 * PADDING, rect.left - 2 * PADDING - width];
     return placer.placeLabel(
       shape.zone.type,
       shownLines,
       getCorners(rect, lefts, lineCount * PROFILE_LINE_HEIGHT),
-      avoidedLines,
+      avoided,
     );
   };
-  const lineCounts = lines.map((_, index) => lines.length - index);
+  const placeWithoutCrossing = (side: 'inside' | 'beside'): boolean =>
+    lines.some((_, index) =>
+      placeLines(lines.length - index, side, [
+        obstacles.zoneEdges,
+        obstacles.lines,
+      ]),
+    );
+
   if (
-    lineCounts.some(lineCount => placeLines(lineCount, false, allObstacles)) ||
-    !shape.isConflict
+    placeWithoutCrossing('inside') ||
+    !shape.isConflict ||
+    placeLines(1, 'inside', [obstacles.lines])
   ) {
     return;
   }
-  if (
-    !lineCounts.some(lineCount => placeLines(lineCount, true, allObstacles)) &&
-    !placeLines(1, false, obstacles.lines)
-  ) {
-    placeLines(1, true, obstacles.lines);
+  if (!placeWithoutCrossing('beside') && isRequired) {
+    placeLines(1, 'beside', [obstacles.lines]);
   }
 }

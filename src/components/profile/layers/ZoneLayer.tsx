@@ -7,8 +7,8 @@ import type {ThemeColors} from '@/theme';
 import {applyOpacity, getZoneStyle, type ZoneStyle} from '../../maps/zoneStyle';
 import {toPathData} from '../paths';
 
-const CONFLICT_STROKE_WIDTH = 2;
-const CONFLICT_FILL_OPACITY = 0.2;
+const CONFLICT_STROKE_WIDTH = 1.8;
+const CONFLICT_FILL_OPACITY = 0.13;
 
 function getShapeStyle(
   {zone, state, isConflict}: ZoneShape,
