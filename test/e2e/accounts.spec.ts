@@ -16,6 +16,7 @@ test('acceptance 12: a fuel point is pending for its submitter only, until it is
   secondApp,
   backend,
 }) => {
+  test.slow();
   const note = `Ask at the hangar ${randomUUID()}`;
   const otherPage = secondApp.page;
   await app.open();

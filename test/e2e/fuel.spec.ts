@@ -50,5 +50,7 @@ test('shows saved stations with their time when offline', async ({
   await app.network.goOffline();
   await app.restart();
   await openFuel(page);
-  await expect(page.getByText(/Showing saved data as of/)).toBeVisible();
+  await expect(
+    page.getByText(/Showing saved data as of/).filter({visible: true}),
+  ).toBeVisible();
 });

@@ -31,6 +31,7 @@ it("removes the token and the user's cache on an offline sign-out", async () => 
   });
   expect(listUserCacheKeys()).not.toEqual([]);
   await act(() => result.current.actions.signOut());
+  await waitFor(() => expect(result.current.fuel.data).toBeDefined());
 
   expect(await services.keychain.readSecret()).toBeNull();
   expect(listUserCacheKeys()).toEqual([]);
@@ -42,6 +43,7 @@ it('revokes the token on sign-out', async () => {
   }));
   const {result} = await renderActions({'/auth/session': revoke});
   await act(() => result.current.actions.signOut());
+  await waitFor(() => expect(result.current.fuel.data).toBeDefined());
   expect(revoke.mock.calls[0][0].headers.Authorization).toBe(
     'Bearer first-token',
   );
@@ -56,6 +58,7 @@ it("discards the user's queued reports with the account", async () => {
     body: {aerodromeId: 'a1', fuels: ['UL91'], note: null},
   });
   await act(() => result.current.actions.deleteAccount());
+  await waitFor(() => expect(result.current.fuel.data).toBeDefined());
   expect(store.get(outboxAtom)).toEqual([]);
 });
 

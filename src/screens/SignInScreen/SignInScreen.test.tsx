@@ -21,7 +21,7 @@ function requestCode(email: string, routes: Record<string, FakeRoute>) {
   fireEvent.press(screen.getByRole('button', {name: 'Send code'}));
 }
 
-afterEach(() => jest.useRealTimers());
+jest.useFakeTimers();
 
 it('accepts an address with capitals and spaces around it', async () => {
   requestCode(' Pilot@Example.com ', {'/auth/code': sendCode});
@@ -59,7 +59,6 @@ it('checks a complete code without a tap, and says when it is wrong', async () =
 });
 
 it('offers a new code when the timer ends', async () => {
-  jest.useFakeTimers();
   requestCode('pilot@example.com', {'/auth/code': sendCode});
   await screen.findByText('Send a new code in 30 s');
   expect(screen.queryByRole('button', {name: 'Send a new code'})).toBeNull();
