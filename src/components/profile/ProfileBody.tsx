@@ -60,7 +60,7 @@ export function ProfileBody({
     tap !== null && tap.routeNm <= analysis.distanceNm ? tap : null;
   const setLegAltitude = useCallback(
     (legIndex: number, altitudeFt: number) =>
-      void applyEdit({type: 'setLegAltitude', legIndex, altitudeFt}),
+      applyEdit({type: 'setLegAltitude', legIndex, altitudeFt}),
     [applyEdit],
   );
 

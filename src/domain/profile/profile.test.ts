@@ -1,7 +1,7 @@
 import {getDestination, NM_PER_DEGREE} from '@/domain/geo';
 import {doRectsOverlap} from '@/domain/mapOverlays';
 import {EMPTY_TERRAIN} from '@/domain/terrain';
-import type {NavPoint, ZoneType} from '@/generated';
+import type {NavPoint} from '@/generated';
 
 import {
   analyzeFlight,
@@ -10,6 +10,7 @@ import {
   createTerrain,
   createUsePlan,
   createZone,
+  CROSSED_TYPES,
   type FlightOptions,
   getNorthOfOrigin,
   ORIGIN,
@@ -31,22 +32,6 @@ const TWO_LEGS = {
   positions: [ORIGIN, getNorthOfOrigin(25), getNorthOfOrigin(50)],
   altitudesFt: [2000, 2000],
 };
-const CROSSED_TYPES: ZoneType[] = [
-  'CTR',
-  'TMA',
-  'TSA',
-  'TRA',
-  'MATZ',
-  'ATZ',
-  'D',
-  'R',
-  'P',
-  'MRT',
-  'RMZ',
-  'TMZ',
-  'ADIZ',
-  'OTHER',
-];
 
 function buildShapes(options: FlightOptions): ProfileShapes {
   return buildProfileShapes(analyzeFlight(options), SCALE);

@@ -11,7 +11,11 @@ import {
   failWithNetworkError,
   type FakeRoute,
 } from '../../../test/fakeApiClient';
-import {createZone, TEST_FIR} from '../../../test/fixtures/airspace';
+import {
+  createZone,
+  CROSSED_TYPES,
+  TEST_FIR,
+} from '../../../test/fixtures/airspace';
 import {renderScreen} from '../../../test/renderWithProviders';
 
 function openScreen(
@@ -57,23 +61,7 @@ it('says that the AUP is not published yet for a flight in three days', async ()
 });
 
 it('lists a zone of every type once the collapsed ones are shown', async () => {
-  const types = [
-    'CTR',
-    'TMA',
-    'TSA',
-    'TRA',
-    'MATZ',
-    'ATZ',
-    'D',
-    'R',
-    'P',
-    'MRT',
-    'RMZ',
-    'TMZ',
-    'ADIZ',
-    'OTHER',
-  ] as const;
-  const zones = types.map(type =>
+  const zones = CROSSED_TYPES.map(type =>
     createZone({
       id: type,
       name: `Zone ${type}`,
@@ -91,7 +79,7 @@ it('lists a zone of every type once the collapsed ones are shown', async () => {
     }),
   });
   fireEvent.press(await screen.findByRole('button', {name: /^4 more zones/}));
-  expect(screen.getAllByText(/^Zone /)).toHaveLength(types.length);
+  expect(screen.getAllByText(/^Zone /)).toHaveLength(CROSSED_TYPES.length);
 });
 
 it('asks for a route when there is none', () => {
