@@ -1,6 +1,7 @@
 import {type Getter, type Setter, atom} from 'jotai';
 import {v4 as createUuid} from 'uuid';
 
+import {getRouteKey} from '@/domain/flightTracking/session';
 import {
   type RouteHistory,
   recordRoute,
@@ -15,7 +16,9 @@ import {
 } from '@/domain/route/routeEdit';
 
 import {fleetAtom} from './aircraft';
+import {storedFlightSessionAtom} from './flightSession';
 import {createPersistedAtom} from './persistedAtoms';
+import {settingsAtom} from './settings';
 
 const storedRouteAtom = createPersistedAtom(
   'activeRoute',
@@ -39,7 +42,28 @@ function updateHistory(
   set(stacksAtom, stacks);
 }
 
-export const activeRouteAtom = atom(get => get(storedRouteAtom));
+export const plannedRouteKeyAtom = atom(get =>
+  getRouteKey(get(storedRouteAtom).points),
+);
+
+/** Null once the planned route's points have changed. */
+export const flightSessionAtom = atom(get => {
+  const session = get(storedFlightSessionAtom);
+  return session?.routeKey === get(plannedRouteKeyAtom) ? session : null;
+});
+
+export const directPathAtom = atom(get =>
+  get(settingsAtom).mode === 'FLY'
+    ? (get(flightSessionAtom)?.directPath ?? null)
+    : null,
+);
+
+/** The planned route. In Fly mode a direct-to replaces its path, for the map, the profile and the route check alike. */
+export const activeRouteAtom = atom(get => {
+  const route = get(storedRouteAtom);
+  const directPath = get(directPathAtom);
+  return directPath ? {...route, ...directPath} : route;
+});
 export const canUndoAtom = atom(get => get(stacksAtom).past.length > 0);
 export const canRedoAtom = atom(get => get(stacksAtom).future.length > 0);
 

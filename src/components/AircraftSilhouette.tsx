@@ -58,17 +58,31 @@ interface AircraftSilhouetteProps {
   silhouette: Silhouette;
   size: number;
   color: string;
+  /** An outline that separates the drawing from a map. */
+  haloColor?: string;
 }
 
 export function AircraftSilhouette({
   silhouette,
   size,
   color,
+  haloColor,
 }: AircraftSilhouetteProps): JSX.Element {
   const {shapes, lines, rotorDisc} = DRAWINGS[silhouette];
   return (
     <Svg width={size} height={size} viewBox="0 0 48 48">
       {rotorDisc && <Path d={rotorDisc} fill={color} fillOpacity={0.14} />}
+      {haloColor &&
+        [...shapes, lines].map(path => (
+          <Path
+            key={`halo:${path}`}
+            d={path}
+            fill="none"
+            stroke={haloColor}
+            strokeWidth={3.6}
+            strokeLinejoin="round"
+          />
+        ))}
       {shapes.map(shape => (
         <Path key={shape} d={shape} fill={color} />
       ))}

@@ -4,6 +4,8 @@ import aerodromePl from './pl/aerodrome';
 import aipPl from './pl/aip';
 import flightPlanEn from './en/flightPlan';
 import flightPlanPl from './pl/flightPlan';
+import flyEn from './en/fly';
+import flyPl from './pl/fly';
 import airspaceEn from './en/airspace';
 import airspacePl from './pl/airspace';
 import commonEn from './en/common';
@@ -39,6 +41,7 @@ export const resources = {
     aip: aipEn,
     flightPlan: flightPlanEn,
     account: accountEn,
+    fly: flyEn,
     fuel: fuelEn,
     reports: reportsEn,
     settings: settingsEn,
@@ -57,6 +60,7 @@ export const resources = {
     aip: aipPl,
     flightPlan: flightPlanPl,
     account: accountPl,
+    fly: flyPl,
     fuel: fuelPl,
     reports: reportsPl,
     settings: settingsPl,

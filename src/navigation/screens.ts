@@ -8,6 +8,7 @@ export const SCREEN_LOADERS: Partial<
 > = {
   Onboarding: () => require('@/screens/OnboardingScreen').default,
   Map: () => require('@/screens/MapScreen').default,
+  Fly: () => require('@/screens/FlyScreen').default,
   Fuel: () => require('@/screens/FuelScreen').default,
   FuelReport: () => require('@/screens/FuelReportScreen').default,
   ErrorReport: () => require('@/screens/ErrorReportScreen').default,

@@ -1,19 +1,11 @@
+import type {LocationFix} from '@/domain/flightTracking';
+
+export type {LocationFix};
+
 export type LocationPermission = 'GRANTED' | 'APPROXIMATE' | 'DENIED';
 
 /** `DENIED`: no permission, or location is switched off. `NO_SIGNAL`: no fix for now. */
 export type LocationError = 'DENIED' | 'NO_SIGNAL';
-
-export interface LocationFix {
-  lat: number;
-  lon: number;
-  accuracyM: number;
-  altitudeM: number | null;
-  /** Android reports height above the WGS 84 ellipsoid, iOS above mean sea level. */
-  altitudeDatum: 'MSL' | 'ELLIPSOID';
-  speedMps: number | null;
-  trackTrueDeg: number | null;
-  timeMs: number;
-}
 
 export interface LocationService {
   /** Never prompts. `DENIED` until the pilot has been asked. */

@@ -22,6 +22,10 @@ export const LIGHT_COLORS = {
   panel: '#14181F',
   onPanel: '#FFFFFF',
   onPanelSecondary: '#A9B2C1',
+  onPanelRoute: '#FF7AD2',
+  onPanelAlert: '#FFC94D',
+  alert: '#FFC94D',
+  onAlert: '#14181F',
   profileSky: '#F0F6FE',
   profileTerrainHigh: '#A08F68',
   profileTerrainLow: '#B7C891',
@@ -41,6 +45,8 @@ export const LIGHT_COLORS = {
   mapAerodrome: '#1B3A78',
   mapPoint: '#363F4E',
   mapHalo: '#FFFFFF',
+  flownTrack: '#0B7443',
+  stalePosition: '#8A93A2',
 };
 
 export type ColorToken = keyof typeof LIGHT_COLORS;
@@ -69,6 +75,10 @@ export const DARK_COLORS: ThemeColors = {
   panel: '#1D2530',
   onPanel: '#F2F5F9',
   onPanelSecondary: '#A9B2C1',
+  onPanelRoute: '#FF7AD2',
+  onPanelAlert: '#FFC94D',
+  alert: '#57400A',
+  onAlert: '#FFE3A6',
   profileSky: '#101822',
   profileTerrainHigh: '#6B5F44',
   profileTerrainLow: '#3A4A31',
@@ -88,6 +98,8 @@ export const DARK_COLORS: ThemeColors = {
   mapAerodrome: '#9CC2FF',
   mapPoint: '#C3CBD8',
   mapHalo: '#10151C',
+  flownTrack: '#63D9A0',
+  stalePosition: '#6B7687',
 };
 
 /** `brandTint` becomes `--color-brand-tint`, which backs the class `bg-brand-tint`. */

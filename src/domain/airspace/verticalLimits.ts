@@ -22,6 +22,9 @@ export type VerticalPosition = {
   isNear: boolean;
 };
 
+/** Above it lies controlled airspace, which the zone data does not describe. */
+export const FL095_FT = 9500;
+
 const CAUTION_MARGIN_FT = 300;
 /** A low QNH lowers a flight level: FL095 is about 8,660 ft on QNH 983. */
 const FLIGHT_LEVEL_CAUTION_MARGIN_FT = 1000;

@@ -5,3 +5,4 @@ export * from './flightBands';
 export * from './legGeometry';
 export * from './terrainClearance';
 export * from './shiftLegs';
+export * from './unlocatedReservations';

@@ -10,7 +10,7 @@ import type {Leg} from '@/domain/route/legs';
 
 /** Reservations without geometry whose time and levels overlap the flight. */
 export function findUnlocatedReservations(
-  legs: readonly Leg[],
+  legs: readonly Pick<Leg, 'altitudeFt'>[],
   window: TimeWindow,
   index: ZoneIndex,
   timeline: PlanTimeline,

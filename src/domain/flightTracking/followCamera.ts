@@ -1,0 +1,34 @@
+import {getDestination} from '@/domain/geo';
+import {
+  getNmPerPoint,
+  type MapCamera,
+  type Viewport,
+} from '@/domain/mapOverlays';
+
+import type {AircraftState} from './aircraftState';
+
+export const MAP_ORIENTATIONS = ['NORTH_UP', 'TRACK_UP'] as const;
+export type MapOrientation = (typeof MAP_ORIENTATIONS)[number];
+
+/** How far below the centre the aircraft is drawn, as a fraction of the height. Banners cover the top. */
+const AIRCRAFT_OFFSETS: Record<MapOrientation, number> = {
+  NORTH_UP: 0.05,
+  TRACK_UP: 0.2,
+};
+
+/** Keeps the zoom. Track-up also keeps the heading while the aircraft has no track. */
+export function getFollowCamera(
+  {camera, size}: Viewport,
+  {position, trackTrueDeg}: AircraftState,
+  orientation: MapOrientation,
+): MapCamera {
+  const headingDeg =
+    orientation === 'TRACK_UP' ? (trackTrueDeg ?? camera.headingDeg) : 0;
+  const offsetNm =
+    AIRCRAFT_OFFSETS[orientation] * size.height * getNmPerPoint(camera);
+  return {
+    center: getDestination(position, headingDeg, offsetNm),
+    zoom: camera.zoom,
+    headingDeg,
+  };
+}

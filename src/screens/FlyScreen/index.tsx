@@ -1,0 +1,101 @@
+import {useIsFocused} from '@react-navigation/native';
+import {type ReactElement, useState} from 'react';
+import {ScrollView, StatusBar, useWindowDimensions, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {ProfilePanel} from '@/components/profile/ProfilePanel';
+import {mergeClassNames} from '@/utils/mergeClassNames';
+
+import type {FlySheet} from './flySheet';
+import {useFlight} from './hooks/useFlight';
+import {NearestSheet} from './modals/NearestSheet';
+import {RouteSheet} from './modals/RouteSheet';
+import {ZonePeekSheet} from './modals/ZonePeekSheet';
+import {AircraftStrip} from './sections/AircraftStrip';
+import {FlightMap} from './sections/FlightMap';
+import {NavigationStrip} from './sections/NavigationStrip';
+
+const SHEETS = {ZONES: ZonePeekSheet, NEAREST: NearestSheet, ROUTE: RouteSheet};
+
+/** The map continues under the profile's rounded corners. */
+const PROFILE_OVERLAP = 20;
+/** In a lower landscape window, the profile joins the strips beside the map. */
+const MIN_HEIGHT_FOR_BOTTOM_PROFILE = 520;
+const MIN_WIDTH_FOR_LARGE_VALUES = 390;
+
+export default function FlyScreen(): ReactElement {
+  const flight = useFlight();
+  const {width, height} = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const [sheet, setSheet] = useState<FlySheet | null>(null);
+  const {aircraft, activeLeg, guidance} = flight;
+  const isLandscape = width > height;
+  const isProfileBesideMap =
+    isLandscape && height < MIN_HEIGHT_FOR_BOTTOM_PROFILE;
+  const isProfileUnderMap = activeLeg !== null && !isProfileBesideMap;
+  // In portrait the lower strip covers the home bar.
+  const homeBarInset = isLandscape ? insets.bottom : 0;
+  const Sheet = sheet && SHEETS[sheet];
+
+  const navigationStrip = (
+    <NavigationStrip
+      flight={flight}
+      isLarge={!isLandscape && width >= MIN_WIDTH_FOR_LARGE_VALUES}
+      onOpenSheet={setSheet}
+    />
+  );
+  const aircraftStrip = <AircraftStrip flight={flight} />;
+  const profile = (
+    <ProfilePanel
+      isLocked
+      aircraft={
+        aircraft && guidance
+          ? {
+              distanceNm: guidance.routeDistanceNm,
+              altitudeFt: aircraft.altitudeFt,
+            }
+          : undefined
+      }
+    />
+  );
+
+  return (
+    <View
+      className={mergeClassNames('flex-1 bg-panel', isLandscape && 'flex-row')}
+      style={{
+        paddingTop: insets.top,
+        paddingRight: insets.right,
+        paddingBottom: insets.bottom - homeBarInset,
+        paddingLeft: insets.left,
+      }}>
+      {isFocused && <StatusBar barStyle="light-content" />}
+      {isLandscape ? (
+        <ScrollView
+          className="w-[360px] max-w-[55%] grow-0"
+          contentContainerStyle={{paddingBottom: homeBarInset}}>
+          {navigationStrip}
+          {aircraftStrip}
+          {isProfileBesideMap && profile}
+        </ScrollView>
+      ) : (
+        navigationStrip
+      )}
+      <View className="flex-1">
+        <FlightMap
+          flight={flight}
+          bottomInset={isProfileUnderMap ? PROFILE_OVERLAP : homeBarInset}
+          onOpenSheet={setSheet}
+        />
+        {isProfileUnderMap && (
+          <View
+            style={{marginTop: -PROFILE_OVERLAP, paddingBottom: homeBarInset}}>
+            {profile}
+          </View>
+        )}
+      </View>
+      {!isLandscape && aircraftStrip}
+      {Sheet && <Sheet aircraft={aircraft} onClose={() => setSheet(null)} />}
+    </View>
+  );
+}

@@ -1,0 +1,69 @@
+import {useSetAtom} from 'jotai';
+import Info from 'lucide-react-native/icons/info';
+import Route from 'lucide-react-native/icons/route';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {settingsAtom} from '@/atoms/settings';
+import {useAirspace} from '@/hooks/useAirspace';
+import {useFormatters} from '@/hooks/useFormatters';
+
+import {Banner} from '../components/Banner';
+import {BannerAction} from '../components/BannerAction';
+import {LocationBanner} from '../components/LocationBanner';
+import {ZoneAlertBanner} from '../components/ZoneAlertBanner';
+import type {Flight} from '../hooks/useFlight';
+import {useZoneAlerts} from '../hooks/useZoneAlerts';
+
+export function Banners({
+  flight: {aircraft, permission, signal, guidance, lookAhead},
+}: {
+  flight: Flight;
+}): ReactElement {
+  const {t} = useTranslation('fly');
+  const {formatDistance} = useFormatters();
+  const {selectedOption} = useAirspace();
+  const updateSettings = useSetAtom(settingsAtom);
+  const {bannerAlerts, acknowledgeZone} = useZoneAlerts(lookAhead);
+
+  return (
+    <View
+      pointerEvents="box-none"
+      className="absolute inset-x-3 top-3 max-w-[520px] gap-1.5">
+      {aircraft === null && (
+        <LocationBanner permission={permission} signal={signal} />
+      )}
+      {bannerAlerts.map(alert => (
+        <ZoneAlertBanner
+          key={alert.zone.id}
+          alert={alert}
+          onAcknowledge={() => acknowledgeZone(alert.zone.id)}
+        />
+      ))}
+      {guidance?.isOffCourse && (
+        <Banner
+          tone="alert"
+          icon={Route}
+          title={t(
+            guidance.crossTrackNm < 0 ? 'offCourse.left' : 'offCourse.right',
+            {
+              distance: formatDistance(Math.abs(guidance.crossTrackNm)),
+            },
+          )}
+        />
+      )}
+      {lookAhead?.gap && (
+        <Banner tone="neutral" icon={Info} title={t(`gap.${lookAhead.gap}`)} />
+      )}
+      {selectedOption.isSuperseded && (
+        <Banner tone="neutral" icon={Info} title={t('superseded.message')}>
+          <BannerAction
+            label={t('superseded.action')}
+            onPress={() => updateSettings({selectedPlan: null})}
+          />
+        </Banner>
+      )}
+    </View>
+  );
+}
