@@ -1,10 +1,12 @@
 import {type ReactElement, useCallback, useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 
 import {AXIS_HEIGHT} from '@/domain/profile';
 import type {RouteAnalysis} from '@/domain/routeAnalysis';
 import {useRouteEditor} from '@/hooks/useRouteEditor';
 
+import {BadgeRow} from '../airspace/BadgeRow';
 import {DataFooter} from '../DataFooter';
 import type {ProfileAircraft} from './layers/AircraftMarker';
 import {ProfileChart, type ProfileTap} from './ProfileChart';
@@ -20,6 +22,12 @@ interface ProfileBodyProps {
   isLocked: boolean;
   minPlotHeight: number;
 }
+
+/** Where the profile has no zone data, and its empty sky must not read as free airspace. */
+const COVERAGE_GAPS = [
+  {gap: 'OUTSIDE_FIR', labelKey: 'leg.outsideFir'},
+  {gap: 'ABOVE_FL095', labelKey: 'leg.aboveFl095'},
+] as const;
 
 /** The plot takes what the map's controls and the panel's other rows leave of the window. */
 function getPlotHeight(
@@ -48,6 +56,7 @@ export function ProfileBody({
   isLocked,
   minPlotHeight,
 }: ProfileBodyProps): ReactElement {
+  const {t} = useTranslation('airspace');
   const {applyEdit} = useRouteEditor();
   const viewport = useProfileViewport();
   const plotHeight = Math.max(
@@ -90,6 +99,12 @@ export function ProfileBody({
         )}
       </View>
       <View className="px-2 pt-0.5">
+        <BadgeRow
+          className="justify-center pb-1"
+          badges={COVERAGE_GAPS.filter(({gap}) =>
+            analysis.gaps.includes(gap),
+          ).map(({labelKey}) => ({label: t(labelKey), tone: 'caution'}))}
+        />
         <ProfileLegend isComplete={isExpanded && !isLocked} />
         {!isLocked && <DataFooter className="pb-1 pt-0.5" />}
       </View>

@@ -16,6 +16,7 @@ export interface Obstacles {
 }
 
 const POINTS_PER_GROUND_RECT = 6;
+const SLOPE_SEGMENT_COUNT = 10;
 
 export function isZoneInUse({state}: ZoneShape): boolean {
   return state === 'ACTIVE' || state === 'UNKNOWN';
@@ -43,6 +44,14 @@ function createSegmentGrid(lines: readonly Polyline[]): CollisionGrid {
   return grid;
 }
 
+/** One bounding box for a whole slope would cover the zones on both sides of it. */
+function subdivideSlope([start, end]: Polyline): Polyline {
+  return Array.from({length: SLOPE_SEGMENT_COUNT + 1}, (_, index) => ({
+    x: start.x + ((end.x - start.x) * index) / SLOPE_SEGMENT_COUNT,
+    y: start.y + ((end.y - start.y) * index) / SLOPE_SEGMENT_COUNT,
+  }));
+}
+
 export function createObstacles(
   shapes: ProfileShapes,
   plotHeight: number,
@@ -50,7 +59,7 @@ export function createObstacles(
   const lines = createSegmentGrid([
     ...joinBars(shapes.legBars),
     ...joinBars(shapes.msaBars),
-    ...shapes.transitionLines,
+    ...shapes.transitionLines.map(subdivideSlope),
   ]);
   for (const line of shapes.minHeightLines) {
     for (

@@ -4,6 +4,7 @@ import {
   dependsOnTerrain,
   getCeilingFt,
   getFloorFt,
+  isWideNotamArea,
   type TimeWindow,
   type VerticalLimits,
 } from '@/domain/airspace';
@@ -29,6 +30,9 @@ function getCrossingBlocks(
   {zone, activity, volume, severity, entryNm, exitNm}: Crossing,
   legStartNm: number,
 ): ZoneBlock[] {
+  if (isWideNotamArea(zone)) {
+    return [];
+  }
   const base = {
     zone,
     entryNm: legStartNm + entryNm,
