@@ -1,6 +1,7 @@
 import {atom, useAtomValue} from 'jotai';
 import memoizeOne from 'memoize-one';
 
+import {useNotams} from '@/api/useNotams';
 import {useUsePlans} from '@/api/useUsePlans';
 import {useZones} from '@/api/useZones';
 import {settingsAtom} from '@/atoms/settings';
@@ -17,12 +18,13 @@ import {
   selectPlanOption,
   type ZoneIndex,
 } from '@/domain/airspace';
-import type {PlanType, UsePlan, Zone} from '@/generated';
+import {addNotamZones} from '@/domain/notam/notamZones';
+import type {Notam, PlanType, UsePlan, Zone} from '@/generated';
 
 import {useNow} from './useNow';
 
 export interface Airspace {
-  /** Published and plan-only zones; null until the zones have loaded once. */
+  /** Published zones, plan-only zones and NOTAM areas; null until the zones have loaded once. */
   index: ZoneIndex | null;
   /** AUP, UUP and Next AUP. */
   planOptions: PlanOption[];
@@ -41,6 +43,7 @@ const getPlans = memoizeOne((usePlans: UsePlan[] | undefined) =>
 const getAirspace = memoizeOne(
   (
     zones: Zone[] | undefined,
+    notams: Notam[] | undefined,
     plans: Plan[],
     chosenPlanType: PlanType | null,
     timeMs: number,
@@ -55,8 +58,16 @@ const getAirspace = memoizeOne(
     const plansByPriority = selectedOption.plan
       ? [selectedOption.plan, ...currentPlans]
       : currentPlans;
+    const allZones =
+      zones &&
+      addNotamZones(
+        mergeZones(zones, plansByPriority),
+        notams ?? [],
+        plansByPriority,
+        timeMs,
+      );
     return {
-      index: zones ? createZoneIndex(mergeZones(zones, plansByPriority)) : null,
+      index: allZones ? createZoneIndex(allZones) : null,
       planOptions,
       selectedOption,
       timeline: buildPlanTimeline(plans, selectedOption.plan),
@@ -69,6 +80,7 @@ export function useAirspace(): Airspace {
   const plans = getPlans(useUsePlans().data);
   return getAirspace(
     zones.asOfMs === null ? undefined : zones.data?.zones,
+    useNotams().data?.notams,
     plans,
     useAtomValue(chosenPlanTypeAtom),
     getLastPlanChangeMs(plans, useNow()),

@@ -12,6 +12,7 @@ import type {Terrain} from '@/domain/terrain';
 
 import {useActiveRoute} from './useActiveRoute';
 import {useAirspace} from './useAirspace';
+import {useNotamAreaGap} from './useNotamAreaGap';
 import {useTerrain} from './useTerrain';
 
 // Memoised per module, so that all components share one result.
@@ -23,6 +24,7 @@ const getInput = memoizeOne(
     index: ZoneIndex | null,
     terrain: Terrain,
     timeline: PlanTimeline,
+    areNotamsMissing: boolean,
   ): AnalysisInput | null =>
     legs.length === 0
       ? null
@@ -31,13 +33,20 @@ const getInput = memoizeOne(
           geometries: findGeometries(legs, index, terrain),
           index,
           timeline,
+          areNotamsMissing,
         },
 );
 
 /** For `analyzeRoute` with other altitudes or times on the same geometry. Null without a leg. */
 export function useAnalysisInput(): AnalysisInput | null {
   const {index, timeline} = useAirspace();
-  return getInput(useActiveRoute().legs, index, useTerrain(), timeline);
+  return getInput(
+    useActiveRoute().legs,
+    index,
+    useTerrain(),
+    timeline,
+    useNotamAreaGap() !== null,
+  );
 }
 
 /** The airspace and terrain check of the active route. Null without a leg. */

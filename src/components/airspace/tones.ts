@@ -11,6 +11,7 @@ export const REASON_TONES: Record<ActivityReason, Tone> = {
   ALWAYS_ACTIVE: 'brand',
   RESERVED: 'danger',
   NOTAM_IN_EFFECT: 'danger',
+  NOTAM_APPROXIMATE: 'caution',
   NO_PLAN: 'caution',
   PUBLISHED_HOURS: 'caution',
   OUTSIDE_VALIDITY: 'caution',

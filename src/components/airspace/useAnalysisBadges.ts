@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {
+  type AirspaceResult,
   type LegAnalysis,
   MIN_HEIGHT_FT,
   type RouteAnalysis,
@@ -11,7 +12,7 @@ import type {BadgeContent} from './tones';
 
 export interface AnalysisBadges {
   /** The worst airspace result of the route. */
-  getAirspaceBadge(analysis: RouteAnalysis): BadgeContent;
+  getAirspaceBadge(result: AirspaceResult): BadgeContent;
   /** The worst terrain result of the route; null if every leg is at or above its MSA. */
   getTerrainBadge(analysis: RouteAnalysis): BadgeContent | null;
   /** The leg's conflicts by name, and the counts of its unknown zones and cautions. */

@@ -5,12 +5,14 @@ import {
   type AirspaceZone,
   getEntryRequirement,
   getPlanDay,
+  isWideNotamArea,
   startsAtSurface,
   type TimeWindow,
   type VerticalLimits,
   type ZoneValidity,
   type ZoneVolume,
 } from '@/domain/airspace';
+import {parseQCode} from '@/domain/notam/qCode';
 import {useFormatters} from '@/hooks/useFormatters';
 import {useNow} from '@/hooks/useNow';
 
@@ -43,15 +45,35 @@ const ZONE_USES = [
 
 export function useZoneText(): ZoneText {
   const {t} = useTranslation('airspace');
+  const {t: translateNotam} = useTranslation('notam');
   const {formatLimit, formatUtcRange, formatUtcDate, formatUtcDateTime} =
     useFormatters();
   const nowMs = useNow();
   const today = getPlanDay(nowMs);
 
+  function describeNotams({
+    name,
+    notam,
+    announcements = [],
+  }: AirspaceZone): string[] {
+    if (!notam) {
+      return announcements.map(({id}) => `NOTAM ${id}`);
+    }
+    const {subject} = parseQCode(notam.qCode);
+    return [
+      name.includes(notam.id) ? '' : `NOTAM ${notam.id}`,
+      subject ? translateNotam(`qCode.subject.${subject}`) : '',
+      notam.outline === 'EXACT' ? '' : t('approximateOutline'),
+    ];
+  }
+
   const text: ZoneText = {
     formatLimits: ({lowerFt, lowerRef, upperFt, upperRef}) =>
       `${formatLimit(lowerFt, lowerRef)}–${formatLimit(upperFt, upperRef)}`,
     formatPeriod({fromMs, toMs}) {
+      if (toMs === Infinity) {
+        return t('period.openEnded', {time: formatUtcDateTime(fromMs, nowMs)});
+      }
       const startDay = getPlanDay(fromMs);
       if (toMs > startDay.toMs) {
         return `${formatUtcDateTime(fromMs, nowMs)}–${formatUtcDateTime(toMs, nowMs)}`;
@@ -67,7 +89,10 @@ export function useZoneText(): ZoneText {
       return [
         zone.class && t('class', {name: zone.class}),
         use ? t(`use.${use}`) : zone.sourceTypeName,
-        requirement !== 'NONE' && t(`requirement.${requirement}`),
+        ...describeNotams(zone),
+        requirement !== 'NONE' &&
+          !isWideNotamArea(zone) &&
+          t(`requirement.${requirement}`),
         ...zone.frequencies.map(({label, mhz}) => `${label} ${mhz}`),
       ]
         .filter(Boolean)

@@ -22,6 +22,7 @@ import {
 } from '@/domain/profile';
 import type {RouteAnalysis} from '@/domain/routeAnalysis';
 import {convertFromDisplayUnit, convertToDisplayUnit} from '@/domain/units';
+import {DAY_MS} from '@/domain/time';
 import {useFormatters} from '@/hooks/useFormatters';
 
 export interface ProfileLayout {
@@ -120,7 +121,10 @@ export function useProfileLayout(
               ` ${altitudeUnit}`,
               '',
             ),
-            ...(period ? [formatUtcRange(period.fromMs, period.toMs)] : []),
+            // A NOTAM's period can last for months.
+            ...(period && period.toMs - period.fromMs <= DAY_MS
+              ? [formatUtcRange(period.fromMs, period.toMs)]
+              : []),
           ],
         })
       : [];

@@ -107,6 +107,8 @@ it('activates a NOTAM area in its periods only, with or without a plan', () => {
     type: 'R' as const,
     notam: {
       id: 'D0001/27',
+      qCode: 'QRTCA',
+      outline: 'EXACT',
       periods: [{fromMs: toTimeMs('09:00'), toMs: toTimeMs('11:00')}],
     },
   };

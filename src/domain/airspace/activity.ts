@@ -8,7 +8,7 @@ import {
 } from './plans';
 import {overlapsWindow, type TimeWindow} from './timeWindow';
 import type {VerticalLimits} from './verticalLimits';
-import {type AirspaceZone, isInformationZone} from './zone';
+import {type AirspaceZone, isInformationZone, isWideNotamArea} from './zone';
 
 export type ActivityState =
   'ACTIVE' | 'UNKNOWN' | 'INACTIVE' | 'ADVISORY' | 'INFORMATION';
@@ -24,6 +24,8 @@ export type ActivityReason =
   | 'OUTSIDE_VALIDITY'
   | 'NOTAM_IN_EFFECT'
   | 'NOTAM_NOT_IN_EFFECT'
+  /** In effect somewhere in the NOTAM's Q-line circle. */
+  | 'NOTAM_APPROXIMATE'
   | 'ADVISORY'
   | 'INFORMATION';
 
@@ -86,9 +88,8 @@ function createWholeZoneVolume(
   zone: Zone,
   state: ZoneVolume['state'],
   reason: ActivityReason,
-  period: TimeWindow | null = null,
 ): ZoneVolume {
-  return {limits: zone, state, reason, period, reservation: null};
+  return {limits: zone, state, reason, period: null, reservation: null};
 }
 
 /** What applies to the whole zone whatever its reservations are. */
@@ -111,26 +112,43 @@ function getUnreservedVolume(
     : null;
 }
 
+function getNotamVolumes(zone: AirspaceZone, window: TimeWindow): ZoneVolume[] {
+  const {notam, announcements = []} = zone;
+  const activations = notam?.periods
+    ? [{limits: zone, periods: notam.periods}]
+    : announcements;
+  const isApproximate = notam?.outline === 'APPROXIMATE';
+  return activations.flatMap(({limits, periods}) =>
+    periods
+      .filter(period => overlapsWindow(period, window))
+      .map(period => ({
+        limits,
+        state: isApproximate ? 'UNKNOWN' : 'ACTIVE',
+        reason: isApproximate ? 'NOTAM_APPROXIMATE' : 'NOTAM_IN_EFFECT',
+        period,
+        reservation: null,
+      })),
+  );
+}
+
 /** The bands that a reservation or a NOTAM period activates during `window`. */
 export function getScheduledVolumes(
   zone: AirspaceZone,
   timeline: PlanTimeline,
   window: TimeWindow,
 ): ZoneVolume[] {
-  if (zone.notam) {
-    return zone.notam.periods
-      .filter(period => overlapsWindow(period, window))
-      .map(period =>
-        createWholeZoneVolume(zone, 'ACTIVE', 'NOTAM_IN_EFFECT', period),
-      );
-  }
-  return getReservations(timeline, zone.id, window).map(reservation => ({
-    limits: getReservationLimits(reservation, zone),
-    state: 'ACTIVE',
-    reason: 'RESERVED',
-    period: reservation,
-    reservation,
-  }));
+  const volumes = getReservations(timeline, zone.id, window).map(
+    (reservation): ZoneVolume => ({
+      limits: getReservationLimits(reservation, zone),
+      state: 'ACTIVE',
+      reason: 'RESERVED',
+      period: reservation,
+      reservation,
+    }),
+  );
+  return (zone.notam || zone.announcements) && !isWideNotamArea(zone)
+    ? [...volumes, ...getNotamVolumes(zone, window)]
+    : volumes;
 }
 
 /** Whether, why and at which levels `zone` is in use at any time of `window`. Needs no geometry. */
@@ -144,7 +162,8 @@ export function getZoneActivity(
     return {state: 'INFORMATION', reason: 'INFORMATION', validity, volumes: []};
   }
   const volumes = getScheduledVolumes(zone, timeline, window);
-  const unreserved = zone.notam
+  const notamPeriods = zone.notam?.periods;
+  const unreserved = notamPeriods
     ? null
     : getUnreservedVolume(zone, validity, timeline, window);
   if (unreserved?.state === 'ACTIVE') {
@@ -156,13 +175,11 @@ export function getZoneActivity(
     const {state, reason} = volumes[0];
     return {state, reason, validity, volumes};
   }
-  if (zone.notam) {
-    return {
-      state: 'INACTIVE',
-      reason: 'NOTAM_NOT_IN_EFFECT',
-      validity,
-      volumes,
-    };
+  if (notamPeriods) {
+    // Only a wide area has no volume while its NOTAM is in effect.
+    return notamPeriods.some(period => overlapsWindow(period, window))
+      ? {state: 'ADVISORY', reason: 'NOTAM_APPROXIMATE', validity, volumes}
+      : {state: 'INACTIVE', reason: 'NOTAM_NOT_IN_EFFECT', validity, volumes};
   }
   return zone.type === 'OTHER'
     ? {state: 'ADVISORY', reason: 'ADVISORY', validity, volumes}

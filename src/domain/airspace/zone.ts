@@ -1,10 +1,31 @@
 import type {Zone, ZoneType} from '@/generated';
 
 import type {TimeWindow} from './timeWindow';
+import type {VerticalLimits} from './verticalLimits';
 
-/** A published zone, or an area that a NOTAM defines and activates in `periods`. */
+/** APPROXIMATE and WIDE are Q-line circles, which enclose the real area. A WIDE one is only an advisory. */
+export type NotamOutline = 'EXACT' | 'APPROXIMATE' | 'WIDE';
+
+/** The NOTAM that defines an area. */
+export type NotamDefinition = {
+  id: string;
+  qCode: string | null;
+  outline: NotamOutline;
+  /** When the area is active; null if the use plan decides. */
+  periods: TimeWindow[] | null;
+};
+
+/** A NOTAM about a listed zone. It activates `limits` in `periods`, which can be empty. */
+export type NotamAnnouncement = {
+  id: string;
+  limits: VerticalLimits;
+  periods: TimeWindow[];
+};
+
+/** A published zone, or an area that a NOTAM defines. */
 export type AirspaceZone = Zone & {
-  notam?: {id: string; periods: TimeWindow[]};
+  notam?: NotamDefinition;
+  announcements?: NotamAnnouncement[];
 };
 
 export type EntryRequirement =
@@ -45,6 +66,10 @@ export function getEntryRequirement(zone: Zone): EntryRequirement {
 /** FIR and FIS sectors are information, never conflicts. */
 export function isInformationZone(zone: Zone): boolean {
   return zone.type === 'FIR' || zone.type === 'FIS';
+}
+
+export function isWideNotamArea(zone: AirspaceZone): boolean {
+  return zone.notam?.outline === 'WIDE';
 }
 
 /** Highest floor first, as the zones stack; FIS sectors and the FIR last. */

@@ -1,5 +1,7 @@
 import {
+  FL095_FT,
   isCoveredByPlans,
+  isWideNotamArea,
   type PlanTimeline,
   type Reservation,
   type TimeWindow,
@@ -36,6 +38,9 @@ export type LegAnalysis = {
 export type CheckGap =
   | 'NO_ZONES'
   | 'NO_PLAN'
+  | 'NO_NOTAMS'
+  /** A restriction lies somewhere in a wide Q-line circle that the flight crosses. */
+  | 'WIDE_NOTAM_AREAS'
   | 'OUTSIDE_FIR'
   | 'ABOVE_FL095'
   | 'UNKNOWN_ZONES'
@@ -55,6 +60,11 @@ export type RouteAnalysis = {
   gaps: CheckGap[];
 };
 
+export type AirspaceResult = Pick<
+  RouteAnalysis,
+  'conflictZoneIds' | 'unknownZoneIds' | 'cautionZoneIds' | 'gaps'
+>;
+
 export type AnalysisInput = {
   /** At least one. */
   legs: readonly Leg[];
@@ -62,11 +72,11 @@ export type AnalysisInput = {
   geometries: readonly LegGeometry[];
   index: ZoneIndex | null;
   timeline: PlanTimeline;
+  /** The NOTAM areas in `index` are absent or out of date. */
+  areNotamsMissing?: boolean;
 };
 
-const FL095_FT = 9500;
-
-/** An unknown elevation counts as sea level, which gives the longest climb and descent. */
+export /** An unknown elevation counts as sea level, which gives the longest climb and descent. */
 function getTransitions({legs, geometries}: AnalysisInput): FlightBand[] {
   const lastIndex = legs.length - 1;
   const lastElevationsFt = geometries[lastIndex].terrain.elevationsFt;
@@ -76,6 +86,12 @@ function getTransitions({legs, geometries}: AnalysisInput): FlightBand[] {
     legs[lastIndex].to.elevationFt ??
       lastElevationsFt[lastElevationsFt.length - 1] ??
       0,
+  );
+}
+
+function isInWideRestriction({zone, severity}: Crossing): boolean {
+  return (
+    severity === 'ADVISORY' && isWideNotamArea(zone) && zone.type !== 'OTHER'
   );
 }
 
@@ -129,6 +145,8 @@ export function analyzeRoute(input: AnalysisInput): RouteAnalysis {
   const gapConditions: [CheckGap, boolean][] = [
     ['NO_ZONES', index === null],
     ['NO_PLAN', !isCoveredByPlans(timeline, window)],
+    ['NO_NOTAMS', input.areNotamsMissing ?? false],
+    ['WIDE_NOTAM_AREAS', crossings.some(isInWideRestriction)],
     ['OUTSIDE_FIR', legAnalyses.some(analysis => analysis.leavesFir)],
     ['ABOVE_FL095', legAnalyses.some(analysis => analysis.isAboveFl095)],
     ['UNKNOWN_ZONES', unknownZoneIds.size > 0],

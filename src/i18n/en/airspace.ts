@@ -3,6 +3,7 @@ export default {
   class: 'Class {{name}}',
   limitsLabel: 'From {{lower}} to {{upper}}',
   upTo: 'up to {{upper}}',
+  approximateOutline: 'Approximate outline',
   inside: 'Inside',
   distanceAway: '{{distance}} away',
   timelineLabel: 'Reservations from 06:00Z to 06:00Z',
@@ -34,12 +35,14 @@ export default {
     PUBLISHED_HOURS: 'Unknown · check its published hours',
     OUTSIDE_VALIDITY: 'Activity unknown',
     NOTAM_IN_EFFECT: 'Active by NOTAM',
+    NOTAM_APPROXIMATE: 'In effect somewhere in this circle · read the NOTAM',
     NOTAM_NOT_IN_EFFECT: 'NOTAM not in effect',
     ADVISORY: 'Advisory',
     INFORMATION: 'Information',
   },
   validity: {ENDED: 'Validity ended', NOT_STARTED: 'From {{time}}'},
   period: {
+    openEnded: 'from {{time}}',
     PLANNED: 'Planned {{range}}',
     ACTIVATED: 'Activated {{range}}',
     NOTAM: 'By NOTAM {{range}}',
@@ -99,6 +102,9 @@ export default {
       'No use plan on this phone covers the whole flight. TSA, TRA, MRT and ATZ activity is not checked.',
     planNotPublished:
       'AUP not published yet for the time of this flight. TSA, TRA, MRT and ATZ activity is not checked.',
+    noNotams: 'NOTAM areas are not checked.',
+    wideNotamAreas:
+      'A NOTAM restricts an area somewhere in a wide circle that this route crosses. Read the NOTAM for its limits.',
     superseded:
       'The selected AUP is superseded by a UUP. This check may miss newer reservations.',
     noZones: 'No zones found at this altitude and time.',

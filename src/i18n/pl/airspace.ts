@@ -3,6 +3,7 @@ export default {
   class: 'Klasa {{name}}',
   limitsLabel: 'Od {{lower}} do {{upper}}',
   upTo: 'do {{upper}}',
+  approximateOutline: 'Granice przybliżone',
   inside: 'Wewnątrz',
   distanceAway: '{{distance}} stąd',
   timelineLabel: 'Rezerwacje od 06:00Z do 06:00Z',
@@ -34,12 +35,14 @@ export default {
     PUBLISHED_HOURS: 'Nie wiadomo · sprawdź godziny w AIP',
     OUTSIDE_VALIDITY: 'Aktywność nieznana',
     NOTAM_IN_EFFECT: 'Aktywna według NOTAM',
+    NOTAM_APPROXIMATE: 'Obowiązuje w części tego okręgu · przeczytaj NOTAM',
     NOTAM_NOT_IN_EFFECT: 'NOTAM teraz nie obowiązuje',
     ADVISORY: 'Informacyjna',
     INFORMATION: 'Informacja',
   },
   validity: {ENDED: 'Ważność wygasła', NOT_STARTED: 'Od {{time}}'},
   period: {
+    openEnded: 'od {{time}}',
     PLANNED: 'Planowana {{range}}',
     ACTIVATED: 'Aktywowana {{range}}',
     NOTAM: 'Według NOTAM {{range}}',
@@ -59,7 +62,7 @@ export default {
     CLIMB: '{{relation}} na wznoszeniu',
     DESCENT: '{{relation}} na zniżaniu',
   },
-  nearInTime: 'Aktywna do 30 min od czasu tego odcinka',
+  nearInTime: 'Aktywna w ciągu 30 min od przelotu',
   crossing: '{{distances}} od {{point}} · {{times}}',
   summary: {
     conflicts_one: '{{count}} konflikt',
@@ -91,7 +94,7 @@ export default {
     airspaceNotChecked: 'Nie sprawdzono przestrzeni',
     outsideFir: 'Nie sprawdzono poza Polską',
     aboveFl095: 'Powyżej FL095: przestrzeń kontrolowana',
-    tooLow: 'Poniżej teren + {{height}}',
+    tooLow: 'Mniej niż {{height}} nad terenem',
     belowMsa: 'Poniżej MSA {{msa}}',
     msa: 'MSA {{msa}}',
     terrainNotChecked: 'Nie sprawdzono terenu',
@@ -109,6 +112,9 @@ export default {
       'Żaden plan użytkowania w telefonie nie obejmuje całego lotu. Nie sprawdzono aktywności stref TSA, TRA, MRT i ATZ.',
     planNotPublished:
       'AUP na czas tego lotu nie został jeszcze opublikowany. Nie sprawdzono aktywności stref TSA, TRA, MRT i ATZ.',
+    noNotams: 'Nie sprawdzono stref z NOTAM-ów.',
+    wideNotamAreas:
+      'NOTAM ogranicza loty w części dużego okręgu, który przecina ta trasa. Granice strefy podaje jego treść.',
     superseded:
       'Wybrany AUP został zastąpiony przez UUP. Wynik może pomijać nowsze rezerwacje.',
     noZones: 'Nie znaleziono stref na tej wysokości i w tym czasie.',

@@ -17,6 +17,7 @@ import type {RouteAnalysis} from '@/domain/routeAnalysis';
 import {useActiveRoute} from '@/hooks/useActiveRoute';
 import {useAirspace} from '@/hooks/useAirspace';
 import {useFormatters} from '@/hooks/useFormatters';
+import {useNotamAreaGap} from '@/hooks/useNotamAreaGap';
 import {useNow} from '@/hooks/useNow';
 
 /** The result for the whole route, and the take-off time and plans that it rests on. */
@@ -26,12 +27,14 @@ export function CheckSummary({
   analysis: RouteAnalysis;
 }): ReactElement {
   const {t} = useTranslation('airspace');
+  const {t: translateNotam} = useTranslation('notam');
   const {formatLocalDay, formatLocalAndUtcTime} = useFormatters();
   const {formatPeriod} = useZoneText();
   const {getAirspaceBadge, getTerrainBadge} = useAnalysisBadges();
   const {route} = useActiveRoute();
   const {timeline, selectedOption} = useAirspace();
   const {asOfMs} = useUsePlans();
+  const notamGap = useNotamAreaGap();
   const nowMs = useNow();
   const {window, gaps, unknownZoneIds, cautionZoneIds, unlocatedReservations} =
     analysis;
@@ -97,6 +100,14 @@ export function CheckSummary({
               : 'route.noPlan',
           )}
         />
+      )}
+      {notamGap !== null && (
+        <Notice
+          message={`${t('route.noNotams')} ${translateNotam(`gap.${notamGap}`)}`}
+        />
+      )}
+      {gaps.includes('WIDE_NOTAM_AREAS') && (
+        <Notice message={t('route.wideNotamAreas')} />
       )}
       {selectedOption.isSuperseded &&
         overlapsWindow(selectedOption, window) && (
