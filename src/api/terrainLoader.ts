@@ -155,3 +155,26 @@ export function createTerrainLoader(
     },
   };
 }
+
+/** Stores the tiles `priorityKeys` alone. Rejects if one fails, or if `index` is empty. */
+export async function storePriorityTiles(
+  storage: FileStorage,
+  apiUrl: string,
+  index: TerrainIndex,
+  priorityKeys: readonly number[],
+): Promise<void> {
+  const controller = new AbortController();
+  let isStored = false;
+  await createTerrainLoader(storage, apiUrl, () => {}).loadTiles({
+    index,
+    priorityKeys,
+    signal: controller.signal,
+    onPriorityDone(isComplete) {
+      isStored = isComplete && index.tiles.length > 0;
+      controller.abort();
+    },
+  });
+  if (!isStored) {
+    throw new Error(`Tiles ${priorityKeys.join(', ')} are not all stored`);
+  }
+}

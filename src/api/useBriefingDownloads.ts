@@ -10,10 +10,12 @@ import {useFetchResource} from './useResource';
 import {SIGMETS_RESOURCE} from './useSigmets';
 import {SIGWX_RESOURCE} from './useSigwx';
 import {storeSigwxImage} from './useSigwxImage';
+import {USE_PLANS_RESOURCE} from './useUsePlans';
 import {METARS_RESOURCE, TAFS_RESOURCE} from './useWeatherReports';
+import {ZONES_RESOURCE} from './useZones';
 
 export type BriefingDownloadName =
-  'metar' | 'taf' | 'sigmet' | 'gamet' | 'chart' | 'notam';
+  'zones' | 'plans' | 'metar' | 'taf' | 'sigmet' | 'gamet' | 'chart' | 'notam';
 
 /** Each function stores one dataset for offline use. It rejects on a failure, and when the server has no data. */
 export function useBriefingDownloads(): Record<
@@ -45,6 +47,8 @@ export function useBriefingDownloads(): Record<
     }
 
     return {
+      zones: () => downloadResource(ZONES_RESOURCE),
+      plans: () => downloadResource(USE_PLANS_RESOURCE),
       metar: () => downloadResource(METARS_RESOURCE),
       taf: () => downloadResource(TAFS_RESOURCE),
       sigmet: () => downloadResource(SIGMETS_RESOURCE),

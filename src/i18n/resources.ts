@@ -8,6 +8,8 @@ import flyEn from './en/fly';
 import flyPl from './pl/fly';
 import airspaceEn from './en/airspace';
 import airspacePl from './pl/airspace';
+import briefingEn from './en/briefing';
+import briefingPl from './pl/briefing';
 import commonEn from './en/common';
 import commonPl from './pl/common';
 import accountEn from './en/account';
@@ -37,6 +39,7 @@ import weatherPl from './pl/weather';
 export const resources = {
   en: {
     common: commonEn,
+    briefing: briefingEn,
     aerodrome: aerodromeEn,
     aip: aipEn,
     flightPlan: flightPlanEn,
@@ -56,6 +59,7 @@ export const resources = {
   },
   pl: {
     common: commonPl,
+    briefing: briefingPl,
     aerodrome: aerodromePl,
     aip: aipPl,
     flightPlan: flightPlanPl,

@@ -32,6 +32,7 @@ export const SCREEN_LOADERS: Partial<
   Aircraft: () => require('@/screens/AircraftScreen').default,
   AircraftEditor: () => require('@/screens/AircraftEditorScreen').default,
   Search: () => require('@/screens/SearchScreen').default,
+  Briefing: () => require('@/screens/BriefingScreen').default,
   Weather: () => require('@/screens/WeatherScreen').default,
   Notam: () => require('@/screens/NotamScreen').default,
 };

@@ -11,6 +11,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {CountBadge} from '@/components/CountBadge';
 import {Text} from '@/components/Text';
 import {Touchable} from '@/components/Touchable';
+import {useBriefingChanges} from '@/hooks/useBriefingChanges';
 import {useUnreadNotamCount} from '@/hooks/useUnreadNotamCount';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 import {useThemeColors} from '@/theme';
@@ -25,11 +26,25 @@ const ITEMS = [
 
 /** A bar under the map, or a rail beside it. */
 export function MainMenu({isRail}: {isRail: boolean}): ReactElement {
-  const {t} = useTranslation('map');
+  const {t} = useTranslation(['map', 'briefing']);
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
   const navigation = useAppNavigation();
   const unreadNotamCount = useUnreadNotamCount();
+  const changeCount = useBriefingChanges().changes.length;
+  const badges: Partial<Record<string, {count: number; label: string}>> = {
+    Briefing: {
+      count: changeCount,
+      label: t('changes.menuLabel', {ns: 'briefing', count: changeCount}),
+    },
+    Notam: {
+      count: unreadNotamCount,
+      label: t('menu.unread', {
+        label: t('menu.Notam'),
+        number: unreadNotamCount,
+      }),
+    },
+  };
 
   return (
     <View
@@ -46,15 +61,11 @@ export function MainMenu({isRail}: {isRail: boolean}): ReactElement {
       }}>
       {ITEMS.map(({screen, Icon}) => {
         const label = t(`menu.${screen}`);
-        const unreadCount = screen === 'Notam' ? unreadNotamCount : 0;
+        const badge = badges[screen];
         return (
           <Touchable
             key={screen}
-            aria-label={
-              unreadCount > 0
-                ? t('menu.unread', {label, number: unreadCount})
-                : label
-            }
+            aria-label={badge?.count ? badge.label : label}
             className={
               isRail
                 ? 'max-h-20 w-20 flex-1 items-center justify-center gap-0.5'
@@ -64,7 +75,7 @@ export function MainMenu({isRail}: {isRail: boolean}): ReactElement {
             <View>
               <Icon size={23} strokeWidth={1.8} color={colors.foreground} />
               <CountBadge
-                count={unreadCount}
+                count={badge?.count ?? 0}
                 className="absolute -top-1.5 left-3.5"
               />
             </View>
