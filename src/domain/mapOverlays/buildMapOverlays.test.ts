@@ -312,6 +312,24 @@ describe('markers', () => {
     ).toEqual(['legHandle:0']);
   });
 
+  it('moves a leg handle off an aerodrome', () => {
+    const aerodrome = getAerodrome('EPPC');
+    const routePoints = [-0.4, 0.4].map(offsetDeg =>
+      createCoordinatePoint({
+        lat: aerodrome.lat + offsetDeg,
+        lon: aerodrome.lon,
+      }),
+    );
+    const overlays = build(
+      {aerodromes: [aerodrome]},
+      createCamera(8, aerodrome),
+      {routePoints},
+    );
+    expect(getMarkerKeys(overlays)).toEqual(
+      expect.arrayContaining(['aerodrome:eppc', 'legHandle:0']),
+    );
+  });
+
   it('keeps a label off the route', () => {
     const routePoints = [20, 20.4].map(lon =>
       createCoordinatePoint({lat: 52, lon}, 'A'),

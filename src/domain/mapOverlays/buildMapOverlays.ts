@@ -78,9 +78,7 @@ function placeMarkers(
   const aerodromes = selectAerodromes(placer, input);
 
   placeRoutePoints(placer, input.routePoints);
-  if (input.isRouteEditable) {
-    placeLegHandles(placer, input.routePoints);
-  }
+
   placeNavPoints(placer, input, ['USER']);
   placeAerodromes(
     placer,
@@ -90,6 +88,9 @@ function placeMarkers(
     ),
   );
   placeNavPoints(placer, input, ['VFR']);
+  if (input.isRouteEditable) {
+    placeLegHandles(placer, input.routePoints);
+  }
   if (input.selectedPosition) {
     placer.reserveSymbol(
       placer.project(input.selectedPosition),

@@ -9,6 +9,9 @@ const ROUTE_POINT_RADIUS = 12;
 const LEG_HANDLE_RADIUS = 8;
 /** On a shorter leg the handle's touch target would overlap those of the leg's points. */
 const MIN_HANDLE_LEG_LENGTH_PT = 96;
+/** A handle moves along its leg to keep its touch target off other symbols. */
+const HANDLE_FRACTIONS = [0.5, 0.38, 0.62, 0.26, 0.74];
+const HANDLE_CLEARANCE_PT = 18;
 const LABEL_SIDES: LabelSide[] = ['right', 'left', 'bottom', 'top'];
 
 /** Every route point in view is placed; its label only where it fits. */
@@ -56,14 +59,18 @@ export function placeLegHandles(
     const from = routePoints[legIndex];
     const start = placer.project(from);
     const end = placer.project(to);
-    const position = interpolatePosition(from, to, 0.5);
-    const point = placer.project(position);
     if (
-      Math.hypot(end.x - start.x, end.y - start.y) >=
-        MIN_HANDLE_LEG_LENGTH_PT &&
-      placer.canPlaceSymbol(point, LEG_HANDLE_RADIUS)
+      Math.hypot(end.x - start.x, end.y - start.y) < MIN_HANDLE_LEG_LENGTH_PT
     ) {
-      placer.reserveSymbol(point, LEG_HANDLE_RADIUS);
+      return;
+    }
+    const position = HANDLE_FRACTIONS.map(fraction =>
+      interpolatePosition(from, to, fraction),
+    ).find(candidate =>
+      placer.canPlaceSymbol(placer.project(candidate), HANDLE_CLEARANCE_PT),
+    );
+    if (position) {
+      placer.reserveSymbol(placer.project(position), LEG_HANDLE_RADIUS);
       placer.markers.push({
         kind: 'legHandle',
         key: `legHandle:${legIndex}`,

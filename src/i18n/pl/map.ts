@@ -142,7 +142,7 @@ export default {
       text: 'Trawers nie jest oficjalnym produktem PAŻP, IMGW ani żadnego innego dostawcy danych.',
     },
     supplementary: {
-      title: 'Informacje uzupełniające',
+      title: 'Informacje pomocnicze',
       text: 'Dane mogą być opóźnione, niepełne lub błędne.',
     },
     verify: {

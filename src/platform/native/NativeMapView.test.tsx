@@ -152,6 +152,27 @@ it('does not render an unchanged polygon again', () => {
   expect(mockRenderPolygon).toHaveBeenCalledTimes(1);
 });
 
+it('keeps the order of polygons when the layer reorders them', () => {
+  const polygons = [POLYGON, {...POLYGON, key: 'tma', strokeWidth: 1}];
+  const listStrokeWidths = () =>
+    screen.getAllByTestId('polygon').map(({props}) => props.strokeWidth);
+  render(createMap({layers: [createLayer({polygons})]}));
+  const strokeWidths = listStrokeWidths();
+  screen.rerender(
+    createMap({layers: [createLayer({polygons: [...polygons].reverse()})]}),
+  );
+  expect(listStrokeWidths()).toEqual(strokeWidths);
+});
+
+it('remounts a polygon whose z-index changes', () => {
+  render(createMap({layers: [createLayer({polygons: [POLYGON]})]}));
+  const firstView = screen.getByTestId('polygon');
+  screen.rerender(
+    createMap({layers: [createLayer({polygons: [{...POLYGON, zIndex: 3}]})]}),
+  );
+  expect(screen.getByTestId('polygon') === firstView).toBe(false);
+});
+
 it('anchors a marker by fractions of its size', () => {
   render(createMap({layers: [createLayer({markers: [MARKER]})]}));
   expect(screen.getByTestId('marker').props).toMatchObject({
@@ -215,6 +236,7 @@ it('reports the camera when a movement ends', async () => {
     heading: 45,
   });
   render(createMap({onCameraIdle}));
+  await emit('map', 'onMapReady');
   await emit('map', 'onRegionChangeComplete');
   expect(onCameraIdle).toHaveBeenCalledWith({
     center: POSITION,
@@ -306,6 +328,18 @@ describe('on Android', () => {
     expect(mockMap.animateCamera.mock.calls).toEqual([
       [{...NATIVE_CAMERA, zoom: 8}, expect.anything()],
     ]);
+  });
+
+  it('applies a camera that was requested while the map was detached', async () => {
+    const ref = createRef<MapViewHandle>();
+    render(createMap({ref}));
+    await emit('map', 'onMapReady');
+    ref.current!.moveCamera({...CAMERA, zoom: 11}, 350);
+    await emit('map', 'onMapReady');
+    expect(mockMap.setCamera).toHaveBeenLastCalledWith({
+      ...NATIVE_CAMERA,
+      zoom: 11,
+    });
   });
 
   it('reports a press on a label as a press on the map', async () => {

@@ -22,46 +22,41 @@ export default function NativeMapView({
   const [initialCamera] = useState(props.initialCamera);
   const map = useRef<MapView>(null);
   const isReady = useRef(false);
-  const idleCamera = useRef(initialCamera);
-  /** A camera to apply later: after the map loads, or after Android's double-tap zoom. */
-  const pendingCamera = useRef<MapCamera | null>(null);
+  /** The camera that was last requested, or where a movement last ended. */
+  const targetCamera = useRef(initialCamera);
+  const isUndoingZoom = useRef(false);
   const markerHandlers = useMarkerHandlers(props);
   const recognizePress = usePressRecognizer(props);
 
-  function moveCamera(camera: MapCamera, durationMs: number): void {
+  function applyTargetCamera(durationMs: number): void {
+    const camera = toNativeCamera(targetCamera.current);
     if (durationMs === 0) {
-      map.current?.setCamera(toNativeCamera(camera));
+      map.current?.setCamera(camera);
     } else {
-      map.current?.animateCamera(toNativeCamera(camera), {
-        duration: durationMs,
-      });
-    }
-  }
-
-  function applyPendingCamera(durationMs: number): void {
-    const camera = pendingCamera.current;
-    pendingCamera.current = null;
-    if (camera) {
-      moveCamera(camera, durationMs);
+      map.current?.animateCamera(camera, {duration: durationMs});
     }
   }
 
   useImperativeHandle(ref, () => ({
     moveCamera: (camera, durationMs) => {
-      if (isReady.current && pendingCamera.current === null) {
-        moveCamera(camera, durationMs);
-      } else {
-        pendingCamera.current = camera;
+      targetCamera.current = camera;
+      if (isReady.current && !isUndoingZoom.current) {
+        applyTargetCamera(durationMs);
       }
     },
   }));
 
   async function handleCameraIdle(): Promise<void> {
+    const previousTarget = targetCamera.current;
     // The event's region has no heading or zoom. The request rejects if the view unmounts first.
     const camera = await map.current?.getCamera().catch(() => null);
-    if (camera) {
-      idleCamera.current = fromNativeCamera(camera);
-      props.onCameraIdle?.(idleCamera.current);
+    const isSuperseded =
+      !isReady.current ||
+      isUndoingZoom.current ||
+      targetCamera.current !== previousTarget;
+    if (camera && !isSuperseded) {
+      targetCamera.current = fromNativeCamera(camera);
+      props.onCameraIdle?.(targetCamera.current);
     }
   }
 
@@ -106,11 +101,12 @@ export default function NativeMapView({
       showsBuildings={false}
       showsIndoors={false}
       onMapReady={() => {
+        // Android detaches a covered screen's map, and on return restores the camera saved at that time.
         isReady.current = true;
-        applyPendingCamera(0);
+        applyTargetCamera(0);
       }}
       onRegionChangeStart={(_region, {isGesture}) => {
-        if (isGesture && pendingCamera.current === null) {
+        if (isGesture && !isUndoingZoom.current) {
           props.onUserPan?.();
         }
       }}
@@ -118,11 +114,11 @@ export default function NativeMapView({
       onPress={handlePress}
       onDoublePress={({nativeEvent}) => {
         // Android ignores zoomTapEnabled, so its double-tap zoom is undone afterwards.
-        pendingCamera.current = idleCamera.current;
-        setTimeout(
-          () => applyPendingCamera(RESTORE_DURATION_MS),
-          DOUBLE_TAP_ZOOM_DURATION_MS,
-        );
+        isUndoingZoom.current = true;
+        setTimeout(() => {
+          isUndoingZoom.current = false;
+          applyTargetCamera(RESTORE_DURATION_MS);
+        }, DOUBLE_TAP_ZOOM_DURATION_MS);
         props.onDoublePress?.(fromLatLng(nativeEvent.coordinate));
       }}
       onLongPress={({nativeEvent}) =>

@@ -12,10 +12,18 @@ interface Props {
 }
 
 function NativeLayerView({layer, handlers}: Props): ReactElement {
+  // On iOS, a polygon that changes its index among its siblings loses its path and is never drawn
+  // again. Siblings are ordered by zIndex, so the order is fixed and a new zIndex remounts.
+  const polygons = [...layer.polygons].sort((first, second) =>
+    first.key < second.key ? -1 : 1,
+  );
   return (
     <>
-      {layer.polygons.map(polygon => (
-        <NativePolygon key={polygon.key} polygon={polygon} />
+      {polygons.map(polygon => (
+        <NativePolygon
+          key={`${polygon.key}:${polygon.zIndex}`}
+          polygon={polygon}
+        />
       ))}
       {layer.polylines.map(polyline => (
         <NativePolyline key={polyline.key} polyline={polyline} />
