@@ -2,7 +2,7 @@ import {useImperativeHandle, useRef, useState, type ReactElement} from 'react';
 import {Platform, StyleSheet} from 'react-native';
 import MapView, {PROVIDER_GOOGLE, type MapPressEvent} from 'react-native-maps';
 
-import {MAX_ZOOM, MIN_ZOOM, type MapCamera} from '@/domain/mapOverlays';
+import {MAX_ZOOM, MIN_ZOOM} from '@/domain/mapOverlays';
 import type {MapViewProps} from '@/platform/MapView';
 import {useMarkerHandlers} from '@/platform/useMarkerHandlers';
 import {usePressRecognizer} from '@/platform/usePressRecognizer';
