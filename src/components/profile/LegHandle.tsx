@@ -38,7 +38,6 @@ interface LegHandleProps {
   scale: ProfileScale;
   viewport: ProfileViewport;
   drag: SharedValue<LegDrag | null>;
-  isLocked: boolean;
   onAltitudeChange: (legIndex: number, altitudeFt: number) => void;
 }
 
@@ -57,7 +56,6 @@ export function LegHandle({
   scale,
   viewport,
   drag,
-  isLocked,
   onAltitudeChange,
 }: LegHandleProps): ReactElement {
   const {t} = useTranslation('profile');
@@ -93,7 +91,6 @@ export function LegHandle({
   });
 
   const gesture = Gesture.Pan()
-    .enabled(!isLocked)
     .maxPointers(1)
     .activeOffsetY([-3, 3])
     .failOffsetX([-10, 10])
@@ -126,12 +123,11 @@ export function LegHandle({
         role="slider"
         testID={`drag-handle-leg-${legIndex}`}
         aria-label={t('legAltitude', {from: leg.from.label, to: leg.to.label})}
-        aria-disabled={isLocked}
         aria-valuemin={MIN_ALTITUDE_FT}
         aria-valuemax={MAX_ALTITUDE_FT}
         aria-valuenow={altitudeFt}
         aria-valuetext={formatAltitude(altitudeFt)}
-        accessibilityActions={isLocked ? undefined : ADJUST_ACTIONS}
+        accessibilityActions={ADJUST_ACTIONS}
         onAccessibilityAction={({nativeEvent: {actionName}}) =>
           onAltitudeChange(
             legIndex,

@@ -106,7 +106,11 @@ export function ProfileBody({
           ).map(({labelKey}) => ({label: t(labelKey), tone: 'caution'}))}
         />
         <ProfileLegend isComplete={isExpanded && !isLocked} />
-        {!isLocked && <DataFooter className="pb-1 pt-0.5" />}
+        {isLocked ? (
+          <View className="h-1" />
+        ) : (
+          <DataFooter className="pb-1 pt-0.5" />
+        )}
       </View>
       {shownTap && (
         <RouteLocationSheet

@@ -27,7 +27,7 @@ interface ProfileChartProps {
   plotHeight: number;
   viewport: ProfileViewport;
   aircraft?: ProfileAircraft;
-  /** Legs cannot be dragged. */
+  /** No drag handles, which would also cover the aircraft. */
   isLocked: boolean;
   markedNm: number | null;
   onTap: (tap: ProfileTap) => void;
@@ -102,11 +102,10 @@ export function ProfileChart({
           scale={layout.scale}
           viewport={viewport}
           drag={drag}
-          isLocked={isLocked}
           onAltitudeChange={onAltitudeChange}
         />
       )),
-    [analysis, layout, viewport, drag, isLocked, onAltitudeChange],
+    [analysis, layout, viewport, drag, onAltitudeChange],
   );
 
   return (
@@ -131,7 +130,7 @@ export function ProfileChart({
               />
             )}
           </View>
-          {legHandles}
+          {!isLocked && legHandles}
         </View>
       </GestureDetector>
     </View>

@@ -1,9 +1,5 @@
 import {getDestination} from '@/domain/geo';
-import {
-  getNmPerPoint,
-  type MapCamera,
-  type Viewport,
-} from '@/domain/mapOverlays';
+import {getNmPerPoint, type MapCamera} from '@/domain/mapOverlays';
 
 import type {AircraftState} from './aircraftState';
 
@@ -18,14 +14,15 @@ const AIRCRAFT_OFFSETS: Record<MapOrientation, number> = {
 
 /** Keeps the zoom. Track-up also keeps the heading while the aircraft has no track. */
 export function getFollowCamera(
-  {camera, size}: Viewport,
+  camera: MapCamera,
+  mapHeight: number,
   {position, trackTrueDeg}: AircraftState,
   orientation: MapOrientation,
 ): MapCamera {
   const headingDeg =
     orientation === 'TRACK_UP' ? (trackTrueDeg ?? camera.headingDeg) : 0;
   const offsetNm =
-    AIRCRAFT_OFFSETS[orientation] * size.height * getNmPerPoint(camera);
+    AIRCRAFT_OFFSETS[orientation] * mapHeight * getNmPerPoint(camera);
   return {
     center: getDestination(position, headingDeg, offsetNm),
     zoom: camera.zoom,

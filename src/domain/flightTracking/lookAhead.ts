@@ -59,6 +59,11 @@ const TERRAIN_STEP_NM = 0.125;
 const STATIONARY_SEGMENT_NM = 0.001;
 const RANGE_TOLERANCE_NM = 1e-4;
 
+/** The alert is only for passing close above or below the zone. */
+export function isOutsideLimits({vertical}: ZoneAlert): boolean {
+  return vertical?.isNear ?? false;
+}
+
 function needsAlert({relation, isNear}: VerticalPosition): boolean {
   return relation === 'INSIDE' || relation === 'UNKNOWN' || isNear;
 }
@@ -126,15 +131,13 @@ function findAlerts(
   crossings: readonly ZoneCrossing[],
   projection: Projection,
 ): ZoneAlert[] {
-  const isNear = (alert: ZoneAlert): number =>
-    Number(alert.vertical?.isNear ?? false);
   return crossings
     .filter(({zone}) => !isInformationZone(zone))
     .flatMap(crossing => listCrossingAlerts(crossing, projection))
     .sort(
       (first, second) =>
         first.timeToEntryMin - second.timeToEntryMin ||
-        isNear(first) - isNear(second),
+        Number(isOutsideLimits(first)) - Number(isOutsideLimits(second)),
     )
     .filter(
       (alert, index, alerts) =>

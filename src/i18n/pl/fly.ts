@@ -1,5 +1,5 @@
 export default {
-  disclaimer: 'Tylko pomoc. Sprawdzaj w oficjalnych źródłach.',
+  disclaimer: 'Narzędzie pomocnicze. Sprawdzaj oficjalne źródła.',
   aircraft: 'Twój statek powietrzny',
   directOrigin: 'DCT',
   strip: {
@@ -33,8 +33,8 @@ export default {
     notChecked: 'Bez pozycji przestrzeń nie jest sprawdzana.',
   },
   offCourse: {
-    left: 'Poza trasą: {{distance}} w lewo',
-    right: 'Poza trasą: {{distance}} w prawo',
+    left: 'Jesteś {{distance}} na lewo od trasy',
+    right: 'Jesteś {{distance}} na prawo od trasy',
   },
   gap: {
     NO_ZONES: 'Przestrzeń niesprawdzona: brak danych o strefach w telefonie',

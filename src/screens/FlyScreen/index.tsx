@@ -19,8 +19,8 @@ const SHEETS = {ZONES: ZonePeekSheet, NEAREST: NearestSheet, ROUTE: RouteSheet};
 
 /** The map continues under the profile's rounded corners. */
 const PROFILE_OVERLAP = 20;
-/** In a lower landscape window, the profile joins the strips beside the map. */
-const MIN_HEIGHT_FOR_BOTTOM_PROFILE = 520;
+/** In a lower landscape window, the strips and the profile lie beside the map. */
+const MIN_STACKED_HEIGHT = 520;
 const MIN_WIDTH_FOR_LARGE_VALUES = 390;
 
 export default function FlyScreen(): ReactElement {
@@ -30,18 +30,16 @@ export default function FlyScreen(): ReactElement {
   const isFocused = useIsFocused();
   const [sheet, setSheet] = useState<FlySheet | null>(null);
   const {aircraft, activeLeg, guidance} = flight;
-  const isLandscape = width > height;
-  const isProfileBesideMap =
-    isLandscape && height < MIN_HEIGHT_FOR_BOTTOM_PROFILE;
-  const isProfileUnderMap = activeLeg !== null && !isProfileBesideMap;
-  // In portrait the lower strip covers the home bar.
-  const homeBarInset = isLandscape ? insets.bottom : 0;
+  const hasSidebar = width > height && height < MIN_STACKED_HEIGHT;
+  const isProfileUnderMap = activeLeg !== null && !hasSidebar;
+  // Without a sidebar, the lower strip covers the home bar.
+  const homeBarInset = hasSidebar ? insets.bottom : 0;
   const Sheet = sheet && SHEETS[sheet];
 
   const navigationStrip = (
     <NavigationStrip
       flight={flight}
-      isLarge={!isLandscape && width >= MIN_WIDTH_FOR_LARGE_VALUES}
+      isLarge={!hasSidebar && width >= MIN_WIDTH_FOR_LARGE_VALUES}
       onOpenSheet={setSheet}
     />
   );
@@ -62,7 +60,7 @@ export default function FlyScreen(): ReactElement {
 
   return (
     <View
-      className={mergeClassNames('flex-1 bg-panel', isLandscape && 'flex-row')}
+      className={mergeClassNames('flex-1 bg-panel', hasSidebar && 'flex-row')}
       style={{
         paddingTop: insets.top,
         paddingRight: insets.right,
@@ -70,13 +68,13 @@ export default function FlyScreen(): ReactElement {
         paddingLeft: insets.left,
       }}>
       {isFocused && <StatusBar barStyle="light-content" />}
-      {isLandscape ? (
+      {hasSidebar ? (
         <ScrollView
           className="w-[360px] max-w-[55%] grow-0"
           contentContainerStyle={{paddingBottom: homeBarInset}}>
           {navigationStrip}
           {aircraftStrip}
-          {isProfileBesideMap && profile}
+          {profile}
         </ScrollView>
       ) : (
         navigationStrip
@@ -88,13 +86,10 @@ export default function FlyScreen(): ReactElement {
           onOpenSheet={setSheet}
         />
         {isProfileUnderMap && (
-          <View
-            style={{marginTop: -PROFILE_OVERLAP, paddingBottom: homeBarInset}}>
-            {profile}
-          </View>
+          <View style={{marginTop: -PROFILE_OVERLAP}}>{profile}</View>
         )}
       </View>
-      {!isLandscape && aircraftStrip}
+      {!hasSidebar && aircraftStrip}
       {Sheet && <Sheet aircraft={aircraft} onClose={() => setSheet(null)} />}
     </View>
   );

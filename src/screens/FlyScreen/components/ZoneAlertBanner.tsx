@@ -36,8 +36,10 @@ export function ZoneAlertBanner({
         time: formatMinutes(Math.floor(timeToEntryMin)),
       });
     }
+    const isCertain =
+      vertical?.relation === 'INSIDE' && volume.reason !== 'NOTAM_APPROXIMATE';
     const uncertainKey = vertical?.isNear ? 'alert.near' : 'alert.possible';
-    return t(vertical?.relation === 'INSIDE' ? 'alert.inside' : uncertainKey, {
+    return t(isCertain ? 'alert.inside' : uncertainKey, {
       zone: zone.name,
     });
   }

@@ -25,7 +25,11 @@ const FLIGHT_ZOOM = 9.5;
 /** Shorter than the time between fixes, so that one movement ends before the next. */
 const MOVE_DURATION_MS = 300;
 
-export function useFollowCamera(aircraft: AircraftState | null): FollowCamera {
+/** A change of `mapHeight` brings the aircraft back into view without a new fix. */
+export function useFollowCamera(
+  aircraft: AircraftState | null,
+  mapHeight: number,
+): FollowCamera {
   const store = useStore();
   const mapRef = useRef<MapControl>(null);
   const [orientation, setOrientation] = useAtom(mapOrientationAtom);
@@ -39,14 +43,14 @@ export function useFollowCamera(aircraft: AircraftState | null): FollowCamera {
   });
 
   useEffect(() => {
-    const viewport = mapRef.current?.getViewport();
-    if (isFollowing && aircraft && viewport) {
+    const camera = mapRef.current?.getCamera();
+    if (isFollowing && aircraft && camera && mapHeight > 0) {
       mapRef.current?.moveCamera(
-        getFollowCamera(viewport, aircraft, orientation),
+        getFollowCamera(camera, mapHeight, aircraft, orientation),
         MOVE_DURATION_MS,
       );
     }
-  }, [aircraft, isFollowing, orientation]);
+  }, [aircraft, isFollowing, orientation, mapHeight]);
 
   return {
     mapRef,

@@ -46,10 +46,18 @@ export function useGps(): Gps {
 
   useEffect(() => {
     const startedMs = Date.now();
-    const updateSignal = (): void =>
-      setSignal(
-        getSignalStatus(store.get(receiverAtom), startedMs, Date.now()),
+    let lastSignal: SignalStatus | null = null;
+    const updateSignal = (): void => {
+      const status = getSignalStatus(
+        store.get(receiverAtom),
+        startedMs,
+        Date.now(),
       );
+      if (status !== lastSignal) {
+        lastSignal = status;
+        setSignal(status);
+      }
+    };
     store.set(startTrackingAtom);
     const signalTimer = setInterval(updateSignal, SIGNAL_CHECK_INTERVAL_MS);
     const stopWatch = watchLocation(

@@ -13,7 +13,7 @@ import {
 
 interface ZoneAlerts {
   bannerAlerts: ZoneAlert[];
-  acknowledgeZone: (zoneId: string) => void;
+  acknowledgeZone: (alert: ZoneAlert) => void;
 }
 
 const VIBRATION_DURATION_MS = 600;
@@ -42,9 +42,9 @@ export function useZoneAlerts(lookAhead: LookAhead | null): ZoneAlerts {
 
   return {
     bannerAlerts: selectBannerAlerts(lookAhead?.alerts ?? [], alertHistory),
-    acknowledgeZone: zoneId =>
+    acknowledgeZone: alert =>
       store.set(alertHistoryAtom, history =>
-        acknowledgeAlert(history, zoneId, Date.now()),
+        acknowledgeAlert(history, alert, Date.now()),
       ),
   };
 }

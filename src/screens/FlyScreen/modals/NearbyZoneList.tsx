@@ -13,6 +13,7 @@ import type {AircraftState} from '@/domain/flightTracking';
 import {getDistanceToBoundaryNm} from '@/domain/geo';
 import {findUnlocatedReservations} from '@/domain/routeAnalysis';
 import {useFormatters} from '@/hooks/useFormatters';
+import {useNotamAreaGap} from '@/hooks/useNotamAreaGap';
 
 import {ZONE_PEEK_RADIUS_NM} from '../flySheet';
 import {usePresentPlanView} from '../hooks/usePresentPlanView';
@@ -27,7 +28,8 @@ export function NearbyZoneList({
   index,
   aircraft: {position, altitudeFt},
 }: Props): ReactElement {
-  const {t} = useTranslation('fly');
+  const {t} = useTranslation(['fly', 'airspace']);
+  const areNotamsMissing = useNotamAreaGap() !== null;
   const {formatDistance} = useFormatters();
   const view = usePresentPlanView();
   const nearbyZones = findZonesNear(index, position, ZONE_PEEK_RADIUS_NM);
@@ -51,6 +53,9 @@ export function NearbyZoneList({
   return (
     <>
       {!isCovered && <Notice className="mb-2" message={t('gap.OUTSIDE_FIR')} />}
+      {areNotamsMissing && (
+        <Notice className="mb-2" message={t('airspace:route.noNotams')} />
+      )}
       {isCovered && zones.length === 0 && (
         <Notice
           className="mb-2"

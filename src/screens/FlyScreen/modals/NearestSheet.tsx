@@ -41,12 +41,21 @@ export function NearestSheet({aircraft, onClose}: FlySheetProps): ReactElement {
             point={createAerodromePoint(aerodrome)}
             position={position}
             onDirect={onClose}>
-            <Text isTabular className="text-secondary">
-              {aerodrome.frequencies
-                .slice(0, MAX_FREQUENCY_COUNT)
-                .map(({label, mhz}) => `${label} ${mhz}`)
-                .join(' · ') || t('nearest.noFrequency')}
-            </Text>
+            {aerodrome.frequencies
+              .slice(0, MAX_FREQUENCY_COUNT)
+              .map(({label, mhz}, index) => (
+                <Text
+                  key={index}
+                  isTabular
+                  numberOfLines={1}
+                  className="font-semibold text-xl">
+                  {mhz}
+                  <Text className="text-secondary"> {label}</Text>
+                </Text>
+              ))}
+            {aerodrome.frequencies.length === 0 && (
+              <Text className="text-secondary">{t('nearest.noFrequency')}</Text>
+            )}
           </DirectRow>
         ))}
       </View>

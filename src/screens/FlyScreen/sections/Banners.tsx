@@ -16,11 +16,16 @@ import {ZoneAlertBanner} from '../components/ZoneAlertBanner';
 import type {Flight} from '../hooks/useFlight';
 import {useZoneAlerts} from '../hooks/useZoneAlerts';
 
-export function Banners({
-  flight: {aircraft, permission, signal, guidance, lookAhead},
-}: {
+interface Props {
   flight: Flight;
-}): ReactElement {
+  /** The map is low: a zone alert displaces the off-course banner, which the strip repeats. */
+  isCompact: boolean;
+}
+
+export function Banners({
+  isCompact,
+  flight: {aircraft, permission, signal, guidance, lookAhead},
+}: Props): ReactElement {
   const {t} = useTranslation('fly');
   const {formatDistance} = useFormatters();
   const {selectedOption} = useAirspace();
@@ -38,10 +43,10 @@ export function Banners({
         <ZoneAlertBanner
           key={alert.zone.id}
           alert={alert}
-          onAcknowledge={() => acknowledgeZone(alert.zone.id)}
+          onAcknowledge={() => acknowledgeZone(alert)}
         />
       ))}
-      {guidance?.isOffCourse && (
+      {guidance?.isOffCourse && !(isCompact && bannerAlerts.length > 0) && (
         <Banner
           tone="alert"
           icon={Route}

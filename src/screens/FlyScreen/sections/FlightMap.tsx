@@ -34,12 +34,13 @@ export function FlightMap({
   onOpenSheet,
 }: Props): ReactElement {
   const {t} = useTranslation('fly');
-  const camera = useFollowCamera(flight.lastAircraft);
+  const [height, setHeight] = useState(0);
+  const camera = useFollowCamera(flight.lastAircraft, height);
   const liveLayer = useLiveLayer(flight);
   const planView = usePresentPlanView();
   const getEteText = useEteText();
   const {points} = useAtomValue(activeRouteAtom);
-  const [isLow, setIsLow] = useState(false);
+  const isLow = height < MIN_HEIGHT_FOR_BUTTON_COLUMN;
   const {activeLeg, guidance} = flight;
   // On the last leg, the strip's ETE is the time to the destination.
   const showsDestination =
@@ -48,9 +49,7 @@ export function FlightMap({
   return (
     <View
       className="flex-1"
-      onLayout={({nativeEvent: {layout}}) =>
-        setIsLow(layout.height < MIN_HEIGHT_FOR_BUTTON_COLUMN)
-      }>
+      onLayout={({nativeEvent: {layout}}) => setHeight(layout.height)}>
       <AirspaceMap
         ref={camera.mapRef}
         initialCamera={camera.initialCamera}
@@ -77,7 +76,7 @@ export function FlightMap({
         )}
         <MapControls camera={camera} isRow={isLow} onOpenSheet={onOpenSheet} />
       </View>
-      <Banners flight={flight} />
+      <Banners flight={flight} isCompact={isLow} />
     </View>
   );
 }

@@ -105,8 +105,7 @@ export function NavigationStrip({
                 formatDistanceValue(Math.abs(crossTrackNm)) +
                   (Math.abs(crossTrackNm) < MIN_SIDED_CROSS_TRACK_NM
                     ? ''
-                    : side),
-              unit: distanceUnit,
+                    : ` ${side}`),
               tone: guidance?.isOffCourse ? 'alert' : 'normal',
             },
           ]}
