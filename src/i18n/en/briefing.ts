@@ -104,6 +104,7 @@ export default {
   fuel: {
     found_one: 'Fuel listed at {{count}} aerodrome',
     found_other: 'Fuel listed at {{count}} aerodromes',
+    notam: 'A NOTAM concerns fuel at {{icao}}',
     within: 'Within {{distance}}: {{aerodromes}}',
     none: 'No fuel listed along the route',
     noneDetail: 'Within {{distance}}',

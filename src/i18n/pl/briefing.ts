@@ -120,6 +120,7 @@ export default {
     found_few: 'Paliwo na {{count}} lotniskach',
     found_many: 'Paliwo na {{count}} lotniskach',
     found_other: 'Paliwo na {{count}} lotniskach',
+    notam: 'NOTAM dotyczy paliwa w {{icao}}',
     within: 'Do {{distance}} od trasy: {{aerodromes}}',
     none: 'Brak znanych punktów paliwa',
     noneDetail: 'Do {{distance}} od trasy',

@@ -15,6 +15,7 @@ import {showToast} from '@/utils/showToast';
 import {useBriefing} from '../hooks/useBriefing';
 import {useBriefingLocale} from '../hooks/useBriefingLocale';
 import {formatBriefingText} from '../text/formatBriefingText';
+import {HAZARD_TOPICS, PLANNING_TOPICS} from '../text/summaryRow';
 import {AerodromeList} from './AerodromeList';
 import {AltitudeSuggestions} from './AltitudeSuggestions';
 import {ChangeList} from './ChangeList';
@@ -75,9 +76,10 @@ export function RouteBriefing({
           />
         )}
         <ChangeList isFetching={resources.some(({isFetching}) => isFetching)} />
-        <SummaryList briefing={briefing} />
+        <SummaryList topics={HAZARD_TOPICS} briefing={briefing} />
         <AltitudeSuggestions input={input} briefing={briefing} />
         <TimeStrip input={input} briefing={briefing} />
+        <SummaryList topics={PLANNING_TOPICS} briefing={briefing} />
         <AerodromeList aerodromes={briefing.aerodromes} />
         <SourceTimes briefing={briefing} />
         <DataFooter />

@@ -32,7 +32,15 @@ const ICONS: Record<Topic, LucideIcon> = {
   frequencies: RadioTower,
 };
 
-export function SummaryList({briefing}: {briefing: Briefing}): ReactElement {
+interface SummaryListProps {
+  topics: readonly Topic[];
+  briefing: Briefing;
+}
+
+export function SummaryList({
+  topics,
+  briefing,
+}: SummaryListProps): ReactElement {
   const locale = useBriefingLocale();
   const navigation = useAppNavigation();
   const [sheetTopic, setSheetTopic] = useState<SheetTopic | null>(null);
@@ -50,7 +58,7 @@ export function SummaryList({briefing}: {briefing: Briefing}): ReactElement {
   return (
     <>
       <RowGroup>
-        {describeSummary(briefing, locale).map(
+        {describeSummary(topics, briefing, locale).map(
           ({topic, title, details, tone, isChecked}) => (
             <ListRow
               key={topic}

@@ -1,5 +1,8 @@
 import type {DaylightStatus} from '@/domain/briefing/daylight';
-import {FUEL_CORRIDOR_NM} from '@/domain/briefing/routeFuel';
+import {
+  FUEL_CORRIDOR_NM,
+  listFuelNotamCodes,
+} from '@/domain/briefing/routeFuel';
 import {findSourceGap} from '@/domain/briefing/sourceGap';
 import type {Tone} from '@/theme';
 
@@ -15,6 +18,7 @@ import {
   createSummaryRow,
   describeSourceGap,
   type SummaryRow,
+  type Topic,
 } from './summaryRow';
 
 const MAX_LISTED_COUNT = 4;
@@ -32,7 +36,7 @@ function joinFirstItems(items: string[]): string {
 }
 
 function describeFuel(
-  {fuelStations, sources, nowMs}: Briefing,
+  {fuelStations, notams, sources, nowMs}: Briefing,
   locale: BriefingLocale,
 ): SummaryRow {
   const {t, formatters} = locale;
@@ -41,6 +45,7 @@ function describeFuel(
       fuelStations.map(({aerodrome}) => aerodrome.icao ?? aerodrome.name),
     ),
   ];
+  const notamCodes = listFuelNotamCodes(fuelStations, notams);
   const distance = formatters.formatDistance(FUEL_CORRIDOR_NM, 0);
   const gap = findSourceGap(sources.fuel) ?? findSourceGap(sources.aerodromes);
   return createSummaryRow(
@@ -50,8 +55,9 @@ function describeFuel(
           title: t('fuel.found', {count: names.length}),
           details: [
             t('fuel.within', {distance, aerodromes: joinFirstItems(names)}),
+            ...notamCodes.map(icao => t('fuel.notam', {icao})),
           ],
-          tone: 'brand',
+          tone: notamCodes.length > 0 ? 'caution' : 'brand',
         }
       : {
           title: t('fuel.none'),
@@ -116,18 +122,21 @@ function describeFrequencies(
   );
 }
 
+const TOPIC_DESCRIBERS = {
+  airspace: describeAirspace,
+  terrain: describeTerrain,
+  weather: describeWeather,
+  sigmet: describeSigmets,
+  notam: describeNotams,
+  fuel: describeFuel,
+  daylight: describeDaylight,
+  frequencies: describeFrequencies,
+};
+
 export function describeSummary(
+  topics: readonly Topic[],
   briefing: Briefing,
   locale: BriefingLocale,
 ): SummaryRow[] {
-  return [
-    describeAirspace,
-    describeTerrain,
-    describeWeather,
-    describeSigmets,
-    describeNotams,
-    describeFuel,
-    describeDaylight,
-    describeFrequencies,
-  ].map(describeTopic => describeTopic(briefing, locale));
+  return topics.map(topic => TOPIC_DESCRIBERS[topic](briefing, locale));
 }

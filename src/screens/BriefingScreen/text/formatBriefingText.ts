@@ -11,6 +11,7 @@ import type {BriefingLocale} from '../hooks/useBriefingLocale';
 import {describePassingWeather} from './describeConditions';
 import {describeCrossing} from './describeRouteCheck';
 import {describeSummary} from './describeSummary';
+import {TOPICS} from './summaryRow';
 
 const DISCLAIMER_KEYS = [
   'unofficial',
@@ -112,7 +113,7 @@ export function formatBriefingText(
   const sections: [title: string, lines: string[]][] = [
     [
       t('share.summary'),
-      describeSummary(briefing, locale).map(
+      describeSummary(TOPICS, briefing, locale).map(
         ({title, details}) => `- ${[title, ...details].join('. ')}`,
       ),
     ],

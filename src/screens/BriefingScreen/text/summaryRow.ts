@@ -3,15 +3,16 @@ import type {Tone} from '@/theme';
 
 import type {BriefingLocale} from '../hooks/useBriefingLocale';
 
-export type Topic =
-  | 'airspace'
-  | 'terrain'
-  | 'weather'
-  | 'sigmet'
-  | 'notam'
-  | 'fuel'
-  | 'daylight'
-  | 'frequencies';
+export const HAZARD_TOPICS = [
+  'airspace',
+  'terrain',
+  'weather',
+  'sigmet',
+  'notam',
+] as const;
+export const PLANNING_TOPICS = ['fuel', 'daylight', 'frequencies'] as const;
+export const TOPICS = [...HAZARD_TOPICS, ...PLANNING_TOPICS];
+export type Topic = (typeof TOPICS)[number];
 
 export interface Finding {
   title: string;
