@@ -7,6 +7,7 @@ import {
 } from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
+import {useLimitTexts} from '@/hooks/useLimitTexts';
 import type plannerTexts from '@/i18n/en/planner';
 
 import {TextField, type TextFieldProps} from './TextField';
@@ -28,6 +29,7 @@ export function ValidatedTextField<Input extends FieldValues, Output>({
   ...fieldProps
 }: ValidatedTextFieldProps<Input, Output>): ReactElement {
   const {t} = useTranslation('planner');
+  const limitTexts = useLimitTexts();
   const {field, fieldState} = useController({control, name});
   const errorKey = fieldState.error?.message as ValidationKey | undefined;
   return (
@@ -36,7 +38,7 @@ export function ValidatedTextField<Input extends FieldValues, Output>({
       value={field.value}
       onChangeText={field.onChange}
       onBlur={field.onBlur}
-      error={errorKey && t(`validation.${errorKey}`)}
+      error={errorKey && t(`validation.${errorKey}`, {replace: limitTexts})}
       autoCorrect={false}
       {...fieldProps}
     />

@@ -12,6 +12,8 @@ import {
 import type {RouteEdit} from '@/domain/route/routeEdit';
 import {showToast} from '@/utils/showToast';
 
+import {useLimitTexts} from './useLimitTexts';
+
 interface RouteEditor {
   /** Applies `edit` as one undo step. A refusal shows its message and returns false. */
   applyEdit: (edit: RouteEdit) => boolean;
@@ -23,6 +25,7 @@ interface RouteEditor {
 
 export function useRouteEditor(): RouteEditor {
   const {t} = useTranslation('planner');
+  const limitTexts = useLimitTexts();
   const editRoute = useSetAtom(editRouteAtom);
 
   const applyEdit = useCallback(
@@ -30,12 +33,14 @@ export function useRouteEditor(): RouteEditor {
       const result = editRoute(edit);
       if (!result.ok) {
         showToast(
-          t(`validation.${result.refusal.code}`, {replace: result.refusal}),
+          t(`validation.${result.refusal.code}`, {
+            replace: {...limitTexts, ...result.refusal},
+          }),
         );
       }
       return result.ok;
     },
-    [editRoute, t],
+    [editRoute, limitTexts, t],
   );
 
   return {

@@ -9,23 +9,12 @@ import {
   HOUR_MS,
   MINUTE_MS,
 } from '@/domain/time';
-import {
-  convertToDisplayUnit,
-  type AltitudeUnit,
-  type DistanceUnit,
-  type SpeedUnit,
-} from '@/domain/units';
+import {convertToDisplayUnit, type Units} from '@/domain/units';
 import type {AltitudeReference} from '@/generated';
 
 import type {Language} from './resources';
 
 const UNLIMITED_FT = 99_900;
-
-export interface Units {
-  distanceUnit: DistanceUnit;
-  speedUnit: SpeedUnit;
-  altitudeUnit: AltitudeUnit;
-}
 
 /** Inputs are NM, kt, ft and epoch milliseconds. A `…Value` function omits the unit. */
 export interface Formatters extends Units {

@@ -10,16 +10,21 @@ import {z} from 'zod';
 import {Button} from '@/components/Button';
 import {IconButton} from '@/components/IconButton';
 import {ValidatedTextField} from '@/components/ValidatedTextField';
-import {parseAltitudeFt} from '@/domain/coordinates/parseQuantity';
-import {altitudeInputSchema} from '@/domain/route/inputSchemas';
+import {createAltitudeInputSchema} from '@/domain/route/inputSchemas';
 import {clampAltitudeFt} from '@/domain/route/limits';
 import {getCommonAltitudeFt} from '@/domain/route/performance';
+import {
+  type AltitudeUnit,
+  convertFromDisplayUnit,
+  formatInputValue,
+} from '@/domain/units';
+import {parseAltitudeFt} from '@/domain/units/parseQuantity';
 import {useActiveRoute} from '@/hooks/useActiveRoute';
+import {useFormatters} from '@/hooks/useFormatters';
 import {useRouteEditor} from '@/hooks/useRouteEditor';
 
-const STEP_FT = 500;
+const STEPS_BY_UNIT: Record<AltitudeUnit, number> = {ft: 500, m: 100};
 const STEPPER_CLASS_NAME = 'h-12 w-12 rounded-control bg-neutral-tint';
-const formSchema = z.object({altitudeFt: altitudeInputSchema});
 
 interface AltitudeFormProps {
   /** Null means all legs. */
@@ -34,21 +39,33 @@ export function AltitudeForm({
   const {t} = useTranslation('planner');
   const {route, defaultAltitudeFt} = useActiveRoute();
   const {applyEdit} = useRouteEditor();
+  const {altitudeUnit, formatAltitude} = useFormatters();
+  const stepFt = convertFromDisplayUnit(
+    STEPS_BY_UNIT[altitudeUnit],
+    altitudeUnit,
+  );
   const initialFt =
     legIndex === null
       ? (getCommonAltitudeFt(route, defaultAltitudeFt) ??
         Math.max(...route.legAltitudesFt))
       : route.legAltitudesFt[legIndex];
   const {control, handleSubmit, getValues, setValue} = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: {altitudeFt: String(initialFt)},
+    resolver: zodResolver(
+      z.object({altitudeFt: createAltitudeInputSchema(altitudeUnit)}),
+    ),
+    defaultValues: {altitudeFt: formatInputValue(initialFt, altitudeUnit)},
   });
 
   function stepAltitude(offsetFt: number): void {
-    const currentFt = parseAltitudeFt(getValues('altitudeFt')) ?? initialFt;
-    setValue('altitudeFt', String(clampAltitudeFt(currentFt + offsetFt)), {
-      shouldValidate: true,
-    });
+    const currentFt =
+      parseAltitudeFt(getValues('altitudeFt'), altitudeUnit) ?? initialFt;
+    setValue(
+      'altitudeFt',
+      formatInputValue(clampAltitudeFt(currentFt + offsetFt), altitudeUnit),
+      {
+        shouldValidate: true,
+      },
+    );
   }
 
   function submitAltitude(targetLegIndex: number | null): void {
@@ -72,7 +89,7 @@ export function AltitudeForm({
           label={t('altitude.label')}
           isLabelHidden
           hint={t('altitude.hint')}
-          suffix="ft"
+          suffix={altitudeUnit}
           keyboardType="numbers-and-punctuation"
           returnKeyType="done"
           selectTextOnFocus
@@ -80,15 +97,15 @@ export function AltitudeForm({
         />
         <IconButton
           icon={Minus}
-          label={t('altitude.lower')}
+          label={t('altitude.lower', {step: formatAltitude(stepFt)})}
           className={STEPPER_CLASS_NAME}
-          onPress={() => stepAltitude(-STEP_FT)}
+          onPress={() => stepAltitude(-stepFt)}
         />
         <IconButton
           icon={Plus}
-          label={t('altitude.higher')}
+          label={t('altitude.higher', {step: formatAltitude(stepFt)})}
           className={STEPPER_CLASS_NAME}
-          onPress={() => stepAltitude(STEP_FT)}
+          onPress={() => stepAltitude(stepFt)}
         />
       </View>
       {legIndex !== null && (

@@ -1,32 +1,42 @@
 import {z} from 'zod';
 
 import {
-  altitudeInputSchema,
-  speedInputSchema,
+  createAltitudeInputSchema,
+  createSpeedInputSchema,
 } from '@/domain/route/inputSchemas';
+import type {Units} from '@/domain/units';
 
-import {SILHOUETTES} from './aircraft';
+import {type Aircraft, SILHOUETTES} from './aircraft';
 
-export const MAX_REGISTRATION_LENGTH = 12;
-export const MAX_TYPE_LENGTH = 40;
+const MAX_REGISTRATION_LENGTH = 12;
+const MAX_TYPE_LENGTH = 40;
+
+export type AircraftValues = Omit<Aircraft, 'id' | 'createdAt' | 'isDeleted'>;
+
+export type AircraftFormInput = Omit<
+  AircraftValues,
+  'cruiseKt' | 'defaultAltFt'
+> & {cruiseKt: string; defaultAltFt: string};
 
 /** Messages are translation keys. */
-export const aircraftFormSchema = z.object({
-  registration: z
-    .string()
-    .trim()
-    .toUpperCase()
-    .min(1, 'registrationRequired')
-    .max(MAX_REGISTRATION_LENGTH, 'registrationTooLong'),
-  type: z
-    .string()
-    .trim()
-    .min(1, 'typeRequired')
-    .max(MAX_TYPE_LENGTH, 'typeTooLong'),
-  cruiseKt: speedInputSchema,
-  defaultAltFt: altitudeInputSchema,
-  silhouette: z.enum(SILHOUETTES),
-});
-
-export type AircraftFormInput = z.input<typeof aircraftFormSchema>;
-export type AircraftValues = z.output<typeof aircraftFormSchema>;
+export function createAircraftFormSchema({
+  speedUnit,
+  altitudeUnit,
+}: Units): z.ZodType<AircraftValues, AircraftFormInput> {
+  return z.object({
+    registration: z
+      .string()
+      .trim()
+      .toUpperCase()
+      .min(1, 'registrationRequired')
+      .max(MAX_REGISTRATION_LENGTH, 'registrationTooLong'),
+    type: z
+      .string()
+      .trim()
+      .min(1, 'typeRequired')
+      .max(MAX_TYPE_LENGTH, 'typeTooLong'),
+    cruiseKt: createSpeedInputSchema(speedUnit),
+    defaultAltFt: createAltitudeInputSchema(altitudeUnit),
+    silhouette: z.enum(SILHOUETTES),
+  });
+}

@@ -11,11 +11,11 @@ it.each([
   ['0', 0],
   [' ', null],
 ])('reads the ceiling %j', (text, ceilingFt) => {
-  expect(parseCeiling(text)).toEqual({ceilingFt});
+  expect(parseCeiling(text, 'ft')).toEqual({ceilingFt});
 });
 
 it.each(['high', '-100', '66001'])('refuses the ceiling %j', text => {
-  expect(parseCeiling(text)).toBeNull();
+  expect(parseCeiling(text, 'ft')).toBeNull();
 });
 
 it('counts everything that is hidden', () => {

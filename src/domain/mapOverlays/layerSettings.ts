@@ -1,6 +1,7 @@
 import {z} from 'zod';
 
-import {parseAltitudeFt} from '@/domain/coordinates/parseQuantity';
+import type {AltitudeUnit} from '@/domain/units';
+import {parseAltitudeFt} from '@/domain/units/parseQuantity';
 import type {Zone, ZoneType} from '@/generated';
 
 /** Every zone type, in the order of the Filters screen. */
@@ -64,16 +65,17 @@ export function isZoneFilteredOut(
   );
 }
 
-const MAX_CEILING_FT = 66_000;
+export const MAX_CEILING_FT = 66_000;
 
 /** Blank text gives a `ceilingFt` of `null`; text that is no valid ceiling gives `null`. */
 export function parseCeiling(
   text: string,
+  unit: AltitudeUnit,
 ): Pick<LayerSettings, 'ceilingFt'> | null {
   if (text.trim() === '') {
     return {ceilingFt: null};
   }
-  const ceilingFt = parseAltitudeFt(text);
+  const ceilingFt = parseAltitudeFt(text, unit);
   return ceilingFt !== null && ceilingFt >= 0 && ceilingFt <= MAX_CEILING_FT
     ? {ceilingFt}
     : null;

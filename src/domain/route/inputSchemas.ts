@@ -1,25 +1,33 @@
 import {z} from 'zod';
 
-import {
-  parseAltitudeFt,
-  parseSpeedKt,
-} from '@/domain/coordinates/parseQuantity';
+import type {AltitudeUnit, SpeedUnit, Units} from '@/domain/units';
+import {parseAltitudeFt, parseSpeedKt} from '@/domain/units/parseQuantity';
 
 import {isValidAltitude, isValidCruiseSpeed} from './limits';
 
 // Schemas of typed text, shared by every form. Messages are translation keys.
 
-export const altitudeInputSchema = z
-  .string()
-  .transform(parseAltitudeFt)
-  .pipe(
-    z.number('altitudeInvalid').refine(isValidAltitude, 'altitudeOutOfRange'),
-  );
+export function createAltitudeInputSchema(
+  unit: AltitudeUnit,
+): z.ZodType<number, string> {
+  return z
+    .string()
+    .transform(text => parseAltitudeFt(text, unit))
+    .pipe(
+      z.number('altitudeInvalid').refine(isValidAltitude, 'altitudeOutOfRange'),
+    );
+}
 
-export const speedInputSchema = z
-  .string()
-  .transform(parseSpeedKt)
-  .pipe(z.number('speedInvalid').refine(isValidCruiseSpeed, 'speedOutOfRange'));
+export function createSpeedInputSchema(
+  unit: SpeedUnit,
+): z.ZodType<number, string> {
+  return z
+    .string()
+    .transform(text => parseSpeedKt(text, unit))
+    .pipe(
+      z.number('speedInvalid').refine(isValidCruiseSpeed, 'speedOutOfRange'),
+    );
+}
 
 /** Blank text means no override. */
 function makeOptional(
@@ -31,7 +39,15 @@ function makeOptional(
     .pipe(schema.nullable());
 }
 
-export const overridesFormSchema = z.object({
-  cruiseKt: makeOptional(speedInputSchema),
-  altitudeFt: makeOptional(altitudeInputSchema),
-});
+export function createOverridesFormSchema({
+  speedUnit,
+  altitudeUnit,
+}: Units): z.ZodType<
+  {cruiseKt: number | null; altitudeFt: number | null},
+  {cruiseKt: string; altitudeFt: string}
+> {
+  return z.object({
+    cruiseKt: makeOptional(createSpeedInputSchema(speedUnit)),
+    altitudeFt: makeOptional(createAltitudeInputSchema(altitudeUnit)),
+  });
+}

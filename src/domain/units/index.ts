@@ -32,3 +32,19 @@ export function convertFromDisplayUnit(
 ): number {
   return displayValue / UNIT_FACTORS[unit];
 }
+
+export interface Units {
+  distanceUnit: DistanceUnit;
+  speedUnit: SpeedUnit;
+  altitudeUnit: AltitudeUnit;
+}
+
+/** The text of an input field that holds `baseValue`; empty without a value. */
+export function formatInputValue(
+  baseValue: number | null | undefined,
+  unit: DisplayUnit,
+): string {
+  return typeof baseValue === 'number'
+    ? String(Math.round(convertToDisplayUnit(baseValue, unit)))
+    : '';
+}

@@ -9,9 +9,9 @@ export default {
   type: 'Type',
   typePlaceholder: 'Cessna 152',
   cruiseSpeed: 'Cruise speed',
-  cruiseSpeedHint: '40 to 250 kt',
+  cruiseSpeedHint: '{{minSpeed}} to {{maxSpeed}}',
   defaultAltitude: 'Default altitude',
-  defaultAltitudeHint: '500 to 19,500 ft',
+  defaultAltitudeHint: '{{minAltitude}} to {{maxAltitude}}',
   silhouette: 'Silhouette',
   silhouettes: {
     'high-wing': 'High-wing',

@@ -91,7 +91,7 @@ export default {
     ceilingField: 'Hide zones that start above',
     ceilingPlaceholder: 'No limit',
     ceilingInvalid:
-      'Enter an altitude from 0 to 66,000 ft, such as 4500 or FL95.',
+      'Enter an altitude from 0 to {{maximum}}, or a flight level such as FL95.',
     allLevels: 'All levels',
     groups: {
       controlled: 'Controlled airspace',

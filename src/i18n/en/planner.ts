@@ -32,10 +32,13 @@ export default {
     tooFewPoints: 'A route needs at least 2 points.',
     tooManyPoints: 'A route can have at most 50 points.',
     consecutiveDuplicate: '{{label}} cannot be in the route twice in a row.',
-    altitudeInvalid: 'Enter an altitude, such as 2500 or FL65.',
-    altitudeOutOfRange: 'Altitude must be between 500 and 19,500 ft.',
-    speedInvalid: 'Enter a speed in knots, such as 95.',
-    speedOutOfRange: 'Cruise speed must be between 40 and 250 kt.',
+    altitudeInvalid:
+      'Enter an altitude as a number, or a flight level such as FL65.',
+    altitudeOutOfRange:
+      'Altitude must be between {{minAltitude}} and {{maxAltitude}}.',
+    speedInvalid: 'Enter the speed as a number.',
+    speedOutOfRange:
+      'Cruise speed must be between {{minSpeed}} and {{maxSpeed}}.',
     nameRequired: 'Enter a name.',
     nameTooLong: 'A name can have at most 60 characters.',
     registrationRequired: 'Enter the registration, such as SP-ABC.',
@@ -72,8 +75,8 @@ export default {
     legTitle: 'Leg altitude',
     routeTitle: 'Altitude of all legs',
     hint: 'Above mean sea level. Flight levels work too, such as FL65.',
-    lower: '500 ft lower',
-    higher: '500 ft higher',
+    lower: '{{step}} lower',
+    higher: '{{step}} higher',
     applyToLeg: 'Apply to this leg',
     applyToAll: 'Apply altitude to all legs',
   },

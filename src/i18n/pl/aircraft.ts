@@ -10,9 +10,9 @@ export default {
   type: 'Typ',
   typePlaceholder: 'Cessna 152',
   cruiseSpeed: 'Prędkość przelotowa',
-  cruiseSpeedHint: 'Od 40 do 250 kt',
+  cruiseSpeedHint: 'Od {{minSpeed}} do {{maxSpeed}}',
   defaultAltitude: 'Domyślna wysokość',
-  defaultAltitudeHint: 'Od 500 do 19 500 ft',
+  defaultAltitudeHint: 'Od {{minAltitude}} do {{maxAltitude}}',
   silhouette: 'Sylwetka',
   silhouettes: {
     'high-wing': 'Górnopłat',

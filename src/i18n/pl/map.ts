@@ -95,7 +95,8 @@ export default {
     ceiling: 'Pułap',
     ceilingField: 'Ukryj strefy zaczynające się powyżej',
     ceilingPlaceholder: 'Bez ograniczeń',
-    ceilingInvalid: 'Podaj wysokość od 0 do 66 000 ft, np. 4500 lub FL95.',
+    ceilingInvalid:
+      'Podaj wysokość od 0 do {{maximum}} lub poziom lotu, np. FL95.',
     allLevels: 'Wszystkie',
     groups: {
       controlled: 'Przestrzeń kontrolowana',

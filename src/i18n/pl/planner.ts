@@ -35,10 +35,12 @@ export default {
     tooFewPoints: 'Trasa musi mieć co najmniej 2 punkty.',
     tooManyPoints: 'Trasa może mieć najwyżej 50 punktów.',
     consecutiveDuplicate: 'Punkt {{label}} nie może wystąpić dwa razy z rzędu.',
-    altitudeInvalid: 'Wpisz wysokość, np. 2500 lub FL65.',
-    altitudeOutOfRange: 'Wysokość musi wynosić od 500 do 19 500 ft.',
-    speedInvalid: 'Wpisz prędkość w węzłach, np. 95.',
-    speedOutOfRange: 'Prędkość przelotowa musi wynosić od 40 do 250 kt.',
+    altitudeInvalid: 'Wpisz wysokość jako liczbę lub poziom lotu, np. FL65.',
+    altitudeOutOfRange:
+      'Wysokość musi wynosić od {{minAltitude}} do {{maxAltitude}}.',
+    speedInvalid: 'Wpisz prędkość jako liczbę.',
+    speedOutOfRange:
+      'Prędkość przelotowa musi wynosić od {{minSpeed}} do {{maxSpeed}}.',
     nameRequired: 'Wpisz nazwę.',
     nameTooLong: 'Nazwa może mieć najwyżej 60 znaków.',
     registrationRequired: 'Wpisz znaki rejestracyjne, np. SP-ABC.',
@@ -75,8 +77,8 @@ export default {
     legTitle: 'Wysokość odcinka',
     routeTitle: 'Wysokość wszystkich odcinków',
     hint: 'Nad poziomem morza. Możesz też wpisać poziom lotu, np. FL65.',
-    lower: '500 ft niżej',
-    higher: '500 ft wyżej',
+    lower: '{{step}} niżej',
+    higher: '{{step}} wyżej',
     applyToLeg: 'Ustaw dla tego odcinka',
     applyToAll: 'Ustaw dla wszystkich odcinków',
   },
@@ -89,7 +91,7 @@ export default {
   },
   overrides: {
     title: 'Zmień dla tego lotu',
-    subtitle: 'Puste pole oznacza wartość ze statku powietrznego.',
+    subtitle: 'Zostaw pole puste, aby użyć danych statku powietrznego.',
     speed: 'Prędkość przelotowa',
     altitude: 'Domyślna wysokość',
     altitudeHint:
@@ -98,7 +100,7 @@ export default {
   },
   takeOff: {
     title: 'Start',
-    subtitle: 'Godzina analizy przestrzeni i NOTAM.',
+    subtitle: 'Dla tej godziny sprawdzimy strefy i NOTAM-y.',
     now: 'Teraz',
     time: 'Czas lokalny w Polsce',
     planned: 'Start: {{day}}, {{time}}',
@@ -113,7 +115,7 @@ export default {
     import: 'Importuj plik',
     reverse: 'Odwróć trasę',
     clear: 'Nowa trasa',
-    clearDescription: 'Czyści plan. Cofnij przywraca trasę.',
+    clearDescription: 'Czyści plan. Trasę przywrócisz przyciskiem Cofnij.',
   },
   save: {
     title: 'Zapisz trasę',
@@ -134,7 +136,8 @@ export default {
     copyName: '{{name}} (kopia)',
     deleteTitle: 'Usunąć „{{name}}”?',
     deleteMessage: 'Zapisana trasa zostanie usunięta z tego telefonu.',
-    opened: 'Otwarto „{{name}}”. Cofnij przywraca poprzednią trasę.',
+    opened:
+      'Otwarto „{{name}}”. Poprzednią trasę przywrócisz przyciskiem Cofnij.',
     inPlanner: 'Otwarta',
   },
 };

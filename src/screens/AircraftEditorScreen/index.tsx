@@ -9,6 +9,8 @@ import {IconButton} from '@/components/IconButton';
 import {ScreenLayout} from '@/components/ScreenLayout';
 import {ScrollContent} from '@/components/ScrollContent';
 import {ValidatedTextField} from '@/components/ValidatedTextField';
+import {useFormatters} from '@/hooks/useFormatters';
+import {useLimitTexts} from '@/hooks/useLimitTexts';
 import {ConfirmSheet} from '@/modals/ConfirmSheet';
 import {DiscardChangesSheet} from '@/modals/DiscardChangesSheet';
 import type {ScreenProps} from '@/navigation/screenParams';
@@ -23,6 +25,8 @@ export default function AircraftEditorScreen({
   const {aircraft, form, hasUnsavedChanges, saveAircraft, deleteAircraft} =
     useAircraftForm(route.params?.aircraftId);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const {speedUnit, altitudeUnit} = useFormatters();
+  const limitTexts = useLimitTexts();
   const {control, setFocus} = form;
 
   return (
@@ -65,8 +69,8 @@ export default function AircraftEditorScreen({
             name="cruiseKt"
             className="flex-1"
             label={t('cruiseSpeed')}
-            hint={t('cruiseSpeedHint')}
-            suffix="kt"
+            hint={t('cruiseSpeedHint', limitTexts)}
+            suffix={speedUnit}
             keyboardType="number-pad"
             returnKeyType="next"
             onSubmitEditing={() => setFocus('defaultAltFt')}
@@ -76,8 +80,8 @@ export default function AircraftEditorScreen({
             name="defaultAltFt"
             className="flex-1"
             label={t('defaultAltitude')}
-            hint={t('defaultAltitudeHint')}
-            suffix="ft"
+            hint={t('defaultAltitudeHint', limitTexts)}
+            suffix={altitudeUnit}
             keyboardType="number-pad"
             returnKeyType="done"
           />

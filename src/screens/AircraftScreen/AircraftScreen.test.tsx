@@ -4,14 +4,18 @@ import {createStore} from 'jotai';
 import {activeFlightAtom} from '@/atoms/activeFlight';
 import {addAircraftAtom} from '@/atoms/aircraft';
 import {editRouteAtom} from '@/atoms/route';
+import {type Settings, settingsAtom} from '@/atoms/settings';
 import {createCoordinatePoint} from '@/domain/route/routePoint';
 
 import {pressButton} from '../../../test/pressButton';
 import {renderScreen} from '../../../test/renderWithProviders';
 
 /** Opens the editor of an aircraft that the route being edited uses. */
-async function openEditor(): Promise<ReturnType<typeof createStore>> {
+async function openEditor(
+  settings: Partial<Settings> = {},
+): Promise<ReturnType<typeof createStore>> {
   const store = createStore();
+  store.set(settingsAtom, settings);
   const {id} = store.set(addAircraftAtom, {
     registration: 'SP-ABC',
     type: 'C152',
@@ -39,7 +43,7 @@ it('shows the error of each invalid field', async () => {
     'Enter the registration, such as SP-ABC.',
     'Enter the type, such as Cessna 152.',
     'Cruise speed must be between 40 and 250 kt.',
-    'Enter an altitude, such as 2500 or FL65.',
+    'Enter an altitude as a number, or a flight level such as FL65.',
   ]);
 });
 
@@ -67,5 +71,18 @@ it('keeps the values of a route after its aircraft is deleted', async () => {
   expect(restartedStore.get(activeFlightAtom)).toMatchObject({
     cruiseKt: 95,
     legs: [{altitudeFt: 2500}],
+  });
+});
+
+it('edits speed and altitude in the display units', async () => {
+  const store = await openEditor({speedUnit: 'km/h', altitudeUnit: 'm'});
+  expect(screen.getByLabelText('Default altitude')).toHaveDisplayValue('762');
+  expect(screen.getByText('74 to 463 km/h')).toBeOnTheScreen();
+  fireEvent.changeText(screen.getByLabelText('Cruise speed'), '200');
+  await pressButton('Save');
+  await screen.findByText('C152 · 200 km/h · 762 m');
+  expect(store.get(activeFlightAtom).aircraft).toMatchObject({
+    cruiseKt: 108,
+    defaultAltFt: 2500,
   });
 });

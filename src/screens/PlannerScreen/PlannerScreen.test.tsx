@@ -3,6 +3,7 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {createStore} from 'jotai';
 
 import {activeRouteAtom, editRouteAtom} from '@/atoms/route';
+import {settingsAtom} from '@/atoms/settings';
 import type {Route} from '@/domain/route/route';
 import {createAerodromePoint} from '@/domain/route/routePoint';
 
@@ -94,6 +95,27 @@ it('refuses an altitude below the limit', async () => {
   await pressButton('Apply to this leg');
   await screen.findByText('Altitude must be between 500 and 19,500 ft.');
   expect(getRoute().legAltitudesFt).toEqual([2000]);
+});
+
+describe('with altitudes in metres', () => {
+  beforeEach(() => createStore().set(settingsAtom, {altitudeUnit: 'm'}));
+
+  it('reads a typed altitude as metres', async () => {
+    const getRoute = await renderPlanner(['EPBC', 'EPPT']);
+    await enterLegAltitude('600');
+    await pressButton('Apply to this leg');
+    await screen.findByRole('button', {name: /^Altitude from EPBC.*600 m$/});
+    expect(getRoute().legAltitudesFt).toEqual([1970]);
+  });
+
+  it('states the altitude limits in metres', async () => {
+    await renderPlanner(['EPBC', 'EPPT']);
+    await enterLegAltitude('6000');
+    await pressButton('Apply to this leg');
+    expect(
+      await screen.findByText('Altitude must be between 152 and 5,944 m.'),
+    ).toBeOnTheScreen();
+  });
 });
 
 it('overrides the speed and leaves the altitude to the aircraft', async () => {

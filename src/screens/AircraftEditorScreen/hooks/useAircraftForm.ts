@@ -9,8 +9,10 @@ import type {Aircraft} from '@/domain/aircraft/aircraft';
 import {
   type AircraftFormInput,
   type AircraftValues,
-  aircraftFormSchema,
+  createAircraftFormSchema,
 } from '@/domain/aircraft/aircraftForm';
+import {formatInputValue} from '@/domain/units';
+import {useFormatters} from '@/hooks/useFormatters';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 
 interface AircraftForm {
@@ -30,13 +32,17 @@ export function useAircraftForm(aircraftId: string | undefined): AircraftForm {
   const updateAircraft = useSetAtom(updateAircraftAtom);
   const editRoute = useSetAtom(editRouteAtom);
   const [isFinished, setIsFinished] = useState(false);
+  const units = useFormatters();
   const form = useForm({
-    resolver: zodResolver(aircraftFormSchema),
+    resolver: zodResolver(createAircraftFormSchema(units)),
     defaultValues: {
       registration: aircraft?.registration ?? '',
       type: aircraft?.type ?? '',
-      cruiseKt: String(aircraft?.cruiseKt ?? ''),
-      defaultAltFt: String(aircraft?.defaultAltFt ?? ''),
+      cruiseKt: formatInputValue(aircraft?.cruiseKt, units.speedUnit),
+      defaultAltFt: formatInputValue(
+        aircraft?.defaultAltFt,
+        units.altitudeUnit,
+      ),
       silhouette: aircraft?.silhouette ?? 'high-wing',
     },
   });

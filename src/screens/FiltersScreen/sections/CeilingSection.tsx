@@ -5,7 +5,8 @@ import {View} from 'react-native';
 import {Chip} from '@/components/Chip';
 import {RowGroup} from '@/components/RowGroup';
 import {TextField} from '@/components/TextField';
-import {parseCeiling} from '@/domain/mapOverlays';
+import {MAX_CEILING_FT, parseCeiling} from '@/domain/mapOverlays';
+import {formatInputValue} from '@/domain/units';
 import {useFormatters} from '@/hooks/useFormatters';
 
 const PRESET_CEILINGS_FT = [null, 3000, 5500, 9500];
@@ -17,17 +18,19 @@ interface Props {
 
 export function CeilingSection({ceilingFt, onChange}: Props): ReactElement {
   const {t} = useTranslation('map');
-  const {formatNumber} = useFormatters();
+  const {altitudeUnit, formatAltitude, formatAltitudeValue} = useFormatters();
   const [draft, setDraft] = useState<{
     text: string;
     ceilingFt: number | null;
   } | null>(null);
   // A preset or a reset changes the ceiling, which replaces the typed text.
   const text =
-    draft?.ceilingFt === ceilingFt ? draft.text : (ceilingFt?.toString() ?? '');
+    draft?.ceilingFt === ceilingFt
+      ? draft.text
+      : formatInputValue(ceilingFt, altitudeUnit);
 
   function handleChangeText(nextText: string): void {
-    const next = parseCeiling(nextText) ?? {ceilingFt};
+    const next = parseCeiling(nextText, altitudeUnit) ?? {ceilingFt};
     setDraft({text: nextText, ...next});
     onChange(next.ceilingFt);
   }
@@ -38,10 +41,16 @@ export function CeilingSection({ceilingFt, onChange}: Props): ReactElement {
         <TextField
           label={t('filters.ceilingField')}
           placeholder={t('filters.ceilingPlaceholder')}
-          suffix="ft"
+          suffix={altitudeUnit}
           keyboardType="number-pad"
           value={text}
-          error={parseCeiling(text) ? undefined : t('filters.ceilingInvalid')}
+          error={
+            parseCeiling(text, altitudeUnit)
+              ? undefined
+              : t('filters.ceilingInvalid', {
+                  maximum: formatAltitude(MAX_CEILING_FT),
+                })
+          }
           onChangeText={handleChangeText}
         />
         <View className="flex-row flex-wrap gap-x-1.5">
@@ -51,7 +60,7 @@ export function CeilingSection({ceilingFt, onChange}: Props): ReactElement {
               label={
                 presetFt === null
                   ? t('filters.allLevels')
-                  : formatNumber(presetFt)
+                  : formatAltitudeValue(presetFt)
               }
               isSelected={presetFt === ceilingFt}
               onPress={() => {

@@ -6,20 +6,24 @@ import {View} from 'react-native';
 
 import {Button} from '@/components/Button';
 import {ValidatedTextField} from '@/components/ValidatedTextField';
-import {overridesFormSchema} from '@/domain/route/inputSchemas';
+import {createOverridesFormSchema} from '@/domain/route/inputSchemas';
 import {DEFAULT_ALTITUDE_FT, DEFAULT_CRUISE_KT} from '@/domain/route/limits';
+import {formatInputValue} from '@/domain/units';
 import {useActiveRoute} from '@/hooks/useActiveRoute';
+import {useFormatters} from '@/hooks/useFormatters';
 import {useRouteEditor} from '@/hooks/useRouteEditor';
 
 export function OverridesForm({onDone}: {onDone: () => void}): ReactElement {
   const {t} = useTranslation('planner');
   const {route, aircraft} = useActiveRoute();
   const {applyEdit} = useRouteEditor();
+  const units = useFormatters();
+  const {speedUnit, altitudeUnit} = units;
   const {control, handleSubmit} = useForm({
-    resolver: zodResolver(overridesFormSchema),
+    resolver: zodResolver(createOverridesFormSchema(units)),
     defaultValues: {
-      cruiseKt: String(route.cruiseKtOverride ?? ''),
-      altitudeFt: String(route.altitudeFtOverride ?? ''),
+      cruiseKt: formatInputValue(route.cruiseKtOverride, speedUnit),
+      altitudeFt: formatInputValue(route.altitudeFtOverride, altitudeUnit),
     },
   });
   const submitForm = handleSubmit(values => {
@@ -33,8 +37,11 @@ export function OverridesForm({onDone}: {onDone: () => void}): ReactElement {
         control={control}
         name="cruiseKt"
         label={t('overrides.speed')}
-        suffix="kt"
-        placeholder={String(aircraft?.cruiseKt ?? DEFAULT_CRUISE_KT)}
+        suffix={speedUnit}
+        placeholder={formatInputValue(
+          aircraft?.cruiseKt ?? DEFAULT_CRUISE_KT,
+          speedUnit,
+        )}
         keyboardType="number-pad"
         selectTextOnFocus
         onSubmitEditing={() => submitForm()}
@@ -44,8 +51,11 @@ export function OverridesForm({onDone}: {onDone: () => void}): ReactElement {
         name="altitudeFt"
         label={t('overrides.altitude')}
         hint={t('overrides.altitudeHint')}
-        suffix="ft"
-        placeholder={String(aircraft?.defaultAltFt ?? DEFAULT_ALTITUDE_FT)}
+        suffix={altitudeUnit}
+        placeholder={formatInputValue(
+          aircraft?.defaultAltFt ?? DEFAULT_ALTITUDE_FT,
+          altitudeUnit,
+        )}
         keyboardType="number-pad"
         selectTextOnFocus
         onSubmitEditing={() => submitForm()}
