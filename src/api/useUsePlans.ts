@@ -8,6 +8,17 @@ import {useResource, type Resource} from './useResource';
 
 const PLAN_TYPES: PlanType[] = ['AUP', 'UUP', 'NEXT_AUP'];
 
+/** A current AUP says nothing about a UUP that the server failed to fetch. */
+function getOlderTimeUtc(
+  first: string | null,
+  second: string | null,
+): string | null {
+  if (first === null || second === null) {
+    return null;
+  }
+  return Date.parse(first) <= Date.parse(second) ? first : second;
+}
+
 /**
  * The three plans are fetched and stored as one snapshot: after the 06:00Z rollover, a partly failed
  * refresh would otherwise replace the cached next AUP, which is by then the only current plan.
@@ -23,9 +34,10 @@ export const USE_PLANS_RESOURCE: ResourceDefinition<UsePlan[]> = {
     const bodies = responses.map(response =>
       zActivationsResponse.parse(response.data),
     );
+    const [aup, uup] = bodies;
     return {
       body: bodies.flatMap(body => body.plan ?? []),
-      asOfUtc: bodies[0].asOfUtc,
+      asOfUtc: getOlderTimeUtc(aup.asOfUtc, uup.asOfUtc),
       etag: null,
     };
   },

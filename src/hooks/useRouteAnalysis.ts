@@ -9,9 +9,11 @@ import {
   type RouteAnalysis,
 } from '@/domain/routeAnalysis';
 import type {Terrain} from '@/domain/terrain';
+import type {TimeWindow} from '@/domain/time';
 
 import {useActiveRoute} from './useActiveRoute';
 import {useAirspace} from './useAirspace';
+import {useArePlansOutdated} from './useArePlansOutdated';
 import {useNotamAreaGap} from './useNotamAreaGap';
 import {useTerrain} from './useTerrain';
 
@@ -25,6 +27,8 @@ const getInput = memoizeOne(
     terrain: Terrain,
     timeline: PlanTimeline,
     areNotamsMissing: boolean,
+    arePlansOutdated: boolean,
+    supersededPlan: TimeWindow | null,
   ): AnalysisInput | null =>
     legs.length === 0
       ? null
@@ -34,18 +38,22 @@ const getInput = memoizeOne(
           index,
           timeline,
           areNotamsMissing,
+          arePlansOutdated,
+          supersededPlan,
         },
 );
 
 /** For `analyzeRoute` with other altitudes or times on the same geometry. Null without a leg. */
 export function useAnalysisInput(): AnalysisInput | null {
-  const {index, timeline} = useAirspace();
+  const {index, timeline, selectedOption} = useAirspace();
   return getInput(
     useActiveRoute().legs,
     index,
     useTerrain(),
     timeline,
     useNotamAreaGap() !== null,
+    useArePlansOutdated(),
+    selectedOption.isSuperseded ? selectedOption : null,
   );
 }
 

@@ -70,6 +70,9 @@ export function RouteLocationSheet({
           )}
         />
       )}
+      {!hasNoZoneData && analysis.gaps.includes('NO_NOTAMS') && (
+        <Notice className="mb-2" message={t('airspace:route.noNotams')} />
+      )}
       {crossings.length === 0 && !hasNoZoneData && !leavesFir && (
         <Text className="py-4 text-secondary">{t('sheet.noZones')}</Text>
       )}

@@ -27,6 +27,13 @@ export type PlanOption = TimeWindow & {
 export type PlanTimeline = (TimeWindow & {plan: Plan})[];
 
 const PLAN_DAY_START_MS = 6 * HOUR_MS;
+/** An older copy of the use plans can miss a UUP. */
+const MAXIMUM_PLAN_AGE_MS = 2 * HOUR_MS;
+
+/** `asOfMs` is the server's last successful fetch from the provider, or null if there was none. */
+export function arePlansCurrent(asOfMs: number | null, nowMs: number): boolean {
+  return asOfMs !== null && nowMs - asOfMs <= MAXIMUM_PLAN_AGE_MS;
+}
 
 /** The 06:00Z to 06:00Z day that contains `timeMs`. */
 export function getPlanDay(timeMs: number): TimeWindow {

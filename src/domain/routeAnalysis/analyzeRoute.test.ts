@@ -5,6 +5,7 @@ import {EMPTY_TERRAIN, type Terrain} from '@/domain/terrain';
 import {
   analyzeFlight,
   createActivation,
+  createFlightInput,
   createStrip,
   createTerrain,
   createUsePlan,
@@ -12,6 +13,7 @@ import {
   getNorthOfOrigin,
   ORIGIN,
 } from '../../../test/fixtures/airspace';
+import {analyzeRoute} from './analyzeRoute';
 import {groupCrossings} from './crossingOrder';
 import {createLegGeometryFinder} from './legGeometry';
 
@@ -189,5 +191,25 @@ describe('geometry cache', () => {
     expect(
       findGeometries([createLeg(0, 25)], index, terrain)[0].airspace?.crossings,
     ).toHaveLength(1);
+  });
+});
+
+describe('use plans that may miss a reservation', () => {
+  it('reports outdated plans as a gap', () => {
+    const input = {...createFlightInput({}), arePlansOutdated: true};
+    expect(analyzeRoute(input).gaps).toEqual(['OUTDATED_PLAN']);
+  });
+
+  it('reports a superseded plan that covers the flight as a gap', () => {
+    const input = createFlightInput({});
+    expect(
+      analyzeRoute({...input, supersededPlan: input.timeline[0]}).gaps,
+    ).toEqual(['SUPERSEDED_PLAN']);
+  });
+
+  it('ignores a superseded plan that ends before the flight', () => {
+    const input = createFlightInput({});
+    const supersededPlan = {fromMs: 0, toMs: input.legs[0].startMs};
+    expect(analyzeRoute({...input, supersededPlan}).gaps).toEqual([]);
   });
 });

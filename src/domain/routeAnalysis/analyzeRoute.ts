@@ -2,6 +2,7 @@ import {
   FL095_FT,
   isCoveredByPlans,
   isWideNotamArea,
+  overlapsWindow,
   type PlanTimeline,
   type Reservation,
   type TimeWindow,
@@ -38,6 +39,8 @@ export type LegAnalysis = {
 export type CheckGap =
   | 'NO_ZONES'
   | 'NO_PLAN'
+  | 'OUTDATED_PLAN'
+  | 'SUPERSEDED_PLAN'
   | 'NO_NOTAMS'
   /** A restriction lies somewhere in a wide Q-line circle that the flight crosses. */
   | 'WIDE_NOTAM_AREAS'
@@ -74,10 +77,17 @@ export type AnalysisInput = {
   timeline: PlanTimeline;
   /** The NOTAM areas in `index` are absent or out of date. */
   areNotamsMissing?: boolean;
+  /** The plans in `timeline` are too old to rule out a newer UUP. */
+  arePlansOutdated?: boolean;
+  /** The validity of a plan in `timeline` that a UUP has replaced. */
+  supersededPlan?: TimeWindow | null;
 };
 
-export /** An unknown elevation counts as sea level, which gives the longest climb and descent. */
-function getTransitions({legs, geometries}: AnalysisInput): FlightBand[] {
+/** An unknown elevation counts as sea level, which gives the longest climb and descent. */
+export function getTransitions({
+  legs,
+  geometries,
+}: AnalysisInput): FlightBand[] {
   const lastIndex = legs.length - 1;
   const lastElevationsFt = geometries[lastIndex].terrain.elevationsFt;
   return getTransitionBands(
@@ -110,7 +120,15 @@ function collectZoneIds(
 
 /** Calculates no geometry, so it can be repeated for other altitudes and take-off times. */
 export function analyzeRoute(input: AnalysisInput): RouteAnalysis {
-  const {legs, geometries, index, timeline} = input;
+  const {
+    legs,
+    geometries,
+    index,
+    timeline,
+    areNotamsMissing = false,
+    arePlansOutdated = false,
+    supersededPlan = null,
+  } = input;
   const lastLeg = legs[legs.length - 1];
   const distanceNm = lastLeg.startDistanceNm + lastLeg.distanceNm;
   const window = {fromMs: legs[0].startMs, toMs: lastLeg.endMs};
@@ -142,10 +160,16 @@ export function analyzeRoute(input: AnalysisInput): RouteAnalysis {
   const unlocatedReservations = index
     ? findUnlocatedReservations(legs, window, index, timeline)
     : [];
+  const isCovered = isCoveredByPlans(timeline, window);
   const gapConditions: [CheckGap, boolean][] = [
     ['NO_ZONES', index === null],
-    ['NO_PLAN', !isCoveredByPlans(timeline, window)],
-    ['NO_NOTAMS', input.areNotamsMissing ?? false],
+    ['NO_PLAN', !isCovered],
+    ['OUTDATED_PLAN', isCovered && arePlansOutdated],
+    [
+      'SUPERSEDED_PLAN',
+      supersededPlan !== null && overlapsWindow(supersededPlan, window),
+    ],
+    ['NO_NOTAMS', areNotamsMissing],
     ['WIDE_NOTAM_AREAS', crossings.some(isInWideRestriction)],
     ['OUTSIDE_FIR', legAnalyses.some(analysis => analysis.leavesFir)],
     ['ABOVE_FL095', legAnalyses.some(analysis => analysis.isAboveFl095)],

@@ -4,7 +4,7 @@ export default {
   limitsLabel: 'From {{lower}} to {{upper}}',
   upTo: 'up to {{upper}}',
   approximateOutline: 'Approximate outline',
-  inside: 'Inside',
+  atPosition: 'At your position',
   distanceAway: '{{distance}} away',
   timelineLabel: 'Reservations from 06:00Z to 06:00Z',
   use: {
@@ -105,6 +105,8 @@ export default {
     noNotams: 'NOTAM areas are not checked.',
     wideNotamAreas:
       'A NOTAM restricts an area somewhere in a wide circle that this route crosses. Read the NOTAM for its limits.',
+    outdatedPlan:
+      'The use plans are not up to date. Newer reservations may be missing.',
     superseded:
       'The selected AUP is superseded by a UUP. This check may miss newer reservations.',
     noZones: 'No zones found at this altitude and time.',

@@ -13,6 +13,7 @@ export default {
     Notam: 'NOTAM',
     Fuel: 'Fuel',
     More: 'More',
+    notChecked: '{{label}}, not checked',
     unread: '{{label}}, {{number}} unread',
   },
   markers: {
@@ -27,6 +28,8 @@ export default {
   status: {
     loading: 'Loading airspace…',
     notLoaded: 'Airspace is not shown. {{cause}}',
+    unchecked: 'Missing or outdated: {{layers}}',
+    layers: {plans: 'use plans', notams: 'NOTAM areas', sigmets: 'SIGMET'},
     pointsNotLoaded: 'Some aerodromes or points are not shown. {{cause}}',
   },
   plan: {

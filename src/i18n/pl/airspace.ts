@@ -4,7 +4,7 @@ export default {
   limitsLabel: 'Od {{lower}} do {{upper}}',
   upTo: 'do {{upper}}',
   approximateOutline: 'Granice przybliżone',
-  inside: 'Wewnątrz',
+  atPosition: 'Na Twojej pozycji',
   distanceAway: '{{distance}} stąd',
   timelineLabel: 'Rezerwacje od 06:00Z do 06:00Z',
   use: {
@@ -115,6 +115,8 @@ export default {
     noNotams: 'Nie sprawdzono stref z NOTAM-ów.',
     wideNotamAreas:
       'NOTAM ogranicza loty w części dużego okręgu, który przecina ta trasa. Granice strefy podaje jego treść.',
+    outdatedPlan:
+      'Plany użytkowania przestrzeni są nieaktualne. Może brakować nowszych rezerwacji.',
     superseded:
       'Wybrany AUP został zastąpiony przez UUP. Wynik może pomijać nowsze rezerwacje.',
     noZones: 'Nie znaleziono stref na tej wysokości i w tym czasie.',

@@ -15,6 +15,7 @@ export default {
     Notam: 'NOTAM',
     Fuel: 'Paliwo',
     More: 'Więcej',
+    notChecked: '{{label}}, nie sprawdzono',
     unread: '{{label}}, nieprzeczytane: {{number}}',
   },
   markers: {
@@ -29,6 +30,12 @@ export default {
   status: {
     loading: 'Wczytywanie stref…',
     notLoaded: 'Strefy nie są wyświetlane. {{cause}}',
+    unchecked: 'Brak aktualnych danych: {{layers}}',
+    layers: {
+      plans: 'AUP i UUP',
+      notams: 'strefy z NOTAM-ów',
+      sigmets: 'SIGMET',
+    },
     pointsNotLoaded: 'Brakuje części lotnisk lub punktów. {{cause}}',
   },
   plan: {

@@ -88,3 +88,20 @@ it('switches to Fly mode', async () => {
   fireEvent.press(screen.getByRole('radio', {name: 'Fly'}));
   expect(store.get(settingsAtom).mode).toBe('FLY');
 });
+
+it('names the layers whose source failed', async () => {
+  renderMapScreen({
+    '/notams': () => ({status: 503}),
+    '/sigmet': () => ({status: 503}),
+  });
+  expect(
+    await screen.findByText('Missing or outdated: NOTAM areas, SIGMET'),
+  ).toBeTruthy();
+});
+
+it('says in the zone sheet that NOTAM areas are not checked', async () => {
+  renderMapScreen({'/notams': () => ({status: 503})});
+  await waitUntilZonesLoaded();
+  fireEvent(screen.getByTestId('map'), 'doublePress', SCENARIO.center);
+  expect(await screen.findByText('NOTAM areas are not checked.')).toBeTruthy();
+});

@@ -3,8 +3,9 @@ import {createStore} from 'jotai';
 
 import {editRouteAtom} from '@/atoms/route';
 import {createAerodromePoint} from '@/domain/route/routePoint';
-import {DAY_MS} from '@/domain/time';
+import {DAY_MS, HOUR_MS} from '@/domain/time';
 
+import {createActivationsResponse} from '../../../dev/fakeApi/fixtures';
 import {getAerodrome} from '../../../dev/sampleData/aerodromes';
 import {SCENARIO} from '../../../dev/sampleData/scenario';
 import {
@@ -49,6 +50,22 @@ it('says "not checked" for a TSA when the plans have never loaded', async () => 
   expect(await screen.findByText(SCENARIO.designator)).toBeOnTheScreen();
   expect(screen.getAllByText('Not checked · Inside')).not.toHaveLength(0);
   expect(screen.getByText('Not fully checked')).toBeOnTheScreen();
+});
+
+it('says that the plans are outdated when the UUP source has failed for hours', async () => {
+  openScreen({
+    '/activations': ({params}) => ({
+      data: {
+        ...createActivationsResponse(Date.now(), params.plan),
+        ...(params.plan === 'UUP' && {
+          asOfUtc: new Date(Date.now() - 3 * HOUR_MS).toISOString(),
+        }),
+      },
+    }),
+  });
+  expect(
+    await screen.findByText(/^The use plans are not up to date/),
+  ).toBeOnTheScreen();
 });
 
 it('says that the AUP is not published yet for a flight in three days', async () => {

@@ -11,7 +11,6 @@ import {useZones} from '@/api/useZones';
 import type {ActiveFlight} from '@/atoms/activeFlight';
 import {notamReadStateAtom} from '@/atoms/notams';
 import {terrainStatusAtom} from '@/atoms/terrain';
-import {overlapsWindow} from '@/domain/airspace';
 import {type Daylight, getDaylight} from '@/domain/briefing/daylight';
 import {
   listRouteAerodromes,
@@ -32,7 +31,6 @@ import type {RouteAnalysis} from '@/domain/routeAnalysis';
 import {findRouteSigmets, type RouteSigmet} from '@/domain/weather/sigmets';
 import type {Aerodrome} from '@/generated';
 import {useActiveRoute} from '@/hooks/useActiveRoute';
-import {useAirspace} from '@/hooks/useAirspace';
 import {useNotamList} from '@/hooks/useNotamList';
 import {useNow} from '@/hooks/useNow';
 import {useStations} from '@/hooks/useStations';
@@ -53,7 +51,7 @@ export interface Briefing {
   flight: ActiveFlight;
   analysis: RouteAnalysis;
   sources: Record<(typeof SOURCE_NAMES)[number], Resource<unknown>>;
-  usesSupersededPlan: boolean;
+
   isTerrainLoading: boolean;
   weather: PassingWeather[];
   sigmets: RouteSigmet[];
@@ -71,7 +69,7 @@ export interface Briefing {
 export function useBriefing(analysis: RouteAnalysis): Briefing {
   const nowMs = useNow();
   const flight = useActiveRoute();
-  const {selectedOption} = useAirspace();
+
   const notamList = useNotamList(ROUTE_FILTER);
   const readState = useAtomValue(notamReadStateAtom);
   const terrainStatus = useAtomValue(terrainStatusAtom);
@@ -98,9 +96,7 @@ export function useBriefing(analysis: RouteAnalysis): Briefing {
     flight,
     analysis,
     sources,
-    usesSupersededPlan:
-      selectedOption.isSuperseded &&
-      overlapsWindow(selectedOption, analysis.window),
+
     isTerrainLoading: terrainStatus === 'LOADING',
     weather: useMemo(
       () => listPassingWeather(stations ?? [], legs, nowMs),

@@ -1,5 +1,6 @@
+import {arePlansCurrent} from '@/domain/airspace';
 import {findLowestClearance} from '@/domain/briefing/lowestClearance';
-import {arePlansCurrent, findSourceGap} from '@/domain/briefing/sourceGap';
+import {findSourceGap} from '@/domain/briefing/sourceGap';
 import {
   getTerminalEnd,
   listConflicts,
@@ -33,7 +34,7 @@ export function describeCrossing(
 
 /** Why the use plans on this phone may not be the current ones. */
 export function describePlansGap(
-  {sources, usesSupersededPlan, nowMs}: Briefing,
+  {sources, analysis, nowMs}: Briefing,
   locale: BriefingLocale,
 ): string | null {
   const gap = findSourceGap(sources.plans, asOfMs =>
@@ -44,7 +45,9 @@ export function describePlansGap(
       reason: describeSourceGap(gap, nowMs, locale),
     });
   }
-  return usesSupersededPlan ? locale.t('airspace.superseded') : null;
+  return analysis.gaps.includes('SUPERSEDED_PLAN')
+    ? locale.t('airspace.superseded')
+    : null;
 }
 
 /** Why the route check is incomplete, apart from single zones whose status is unknown. */
@@ -64,7 +67,12 @@ export function listAirspaceGaps(
   return [
     describePlansGap(briefing, locale),
     ...analysis.gaps
-      .filter(gap => gap !== 'UNKNOWN_ZONES')
+      .filter(
+        gap =>
+          gap !== 'UNKNOWN_ZONES' &&
+          gap !== 'OUTDATED_PLAN' &&
+          gap !== 'SUPERSEDED_PLAN',
+      )
       .map(gap => locale.t(`airspace.gap.${gap}`)),
   ].filter(reason => reason !== null);
 }

@@ -11,6 +11,8 @@ import {useZones} from '@/api/useZones';
 import {CachedDataNotice} from '@/components/CachedDataNotice';
 import {Notice} from '@/components/Notice';
 
+import {UncheckedLayersCaption} from './UncheckedLayersCaption';
+
 const CLASS_NAME = 'mt-1 max-w-[420px] border border-outline';
 
 function isMissing({asOfMs, data, failure}: Resource<unknown>): boolean {
@@ -70,5 +72,7 @@ export function DataStatus(): ReactElement | null {
       className={CLASS_NAME}
       resource={{...outdated, refetch}}
     />
-  ) : null;
+  ) : (
+    <UncheckedLayersCaption />
+  );
 }

@@ -11,6 +11,8 @@ import {
 } from '@/domain/airspace';
 import type {Position} from '@/domain/geo';
 import {useAirspace} from '@/hooks/useAirspace';
+import {useArePlansOutdated} from '@/hooks/useArePlansOutdated';
+import {useNotamAreaGap} from '@/hooks/useNotamAreaGap';
 import {usePlanView} from '@/hooks/usePlanView';
 
 interface Props {
@@ -20,9 +22,11 @@ interface Props {
 
 /** Every zone at `position`, whatever the map's filters hide. */
 export function ZoneList({position, onZonePress}: Props): ReactElement {
-  const {t} = useTranslation('map');
+  const {t} = useTranslation(['map', 'airspace']);
   const {index} = useAirspace();
   const view = usePlanView();
+  const arePlansOutdated = useArePlansOutdated();
+  const notamGap = useNotamAreaGap();
   if (index === null) {
     return <Notice message={t('zoneSheet.notLoaded')} />;
   }
@@ -32,6 +36,12 @@ export function ZoneList({position, onZonePress}: Props): ReactElement {
   return (
     <>
       {!isCovered && <Notice message={t('zoneSheet.outsideCoverage')} />}
+      {isCovered && arePlansOutdated && (
+        <Notice className="mb-2" message={t('airspace:route.outdatedPlan')} />
+      )}
+      {isCovered && notamGap !== null && (
+        <Notice className="mb-2" message={t('airspace:route.noNotams')} />
+      )}
       {isCovered && zones.every(isInformationZone) && (
         <Notice tone="neutral" message={t('zoneSheet.noZones')} />
       )}

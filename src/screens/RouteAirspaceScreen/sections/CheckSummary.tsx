@@ -32,7 +32,7 @@ export function CheckSummary({
   const {formatPeriod} = useZoneText();
   const {getAirspaceBadge, getTerrainBadge} = useAnalysisBadges();
   const {route} = useActiveRoute();
-  const {timeline, selectedOption} = useAirspace();
+  const {timeline} = useAirspace();
   const {asOfMs} = useUsePlans();
   const notamGap = useNotamAreaGap();
   const nowMs = useNow();
@@ -109,10 +109,12 @@ export function CheckSummary({
       {gaps.includes('WIDE_NOTAM_AREAS') && (
         <Notice message={t('route.wideNotamAreas')} />
       )}
-      {selectedOption.isSuperseded &&
-        overlapsWindow(selectedOption, window) && (
-          <Notice message={t('route.superseded')} />
-        )}
+      {gaps.includes('OUTDATED_PLAN') && (
+        <Notice message={t('route.outdatedPlan')} />
+      )}
+      {gaps.includes('SUPERSEDED_PLAN') && (
+        <Notice message={t('route.superseded')} />
+      )}
     </View>
   );
 }
