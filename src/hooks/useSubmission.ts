@@ -74,10 +74,14 @@ export function useSubmission(): SubmissionState {
     item => item.id === itemId,
   );
 
+  const refusalText = refusal
+    ? t('refusalReason', {message: refusal.message})
+    : null;
+
   if (itemId === null || refusal !== undefined) {
     return {
       status: 'EDITING',
-      error: hasSaveFailed ? t('saveFailed') : (refusal?.message ?? null),
+      error: hasSaveFailed ? t('saveFailed') : refusalText,
       submit,
     };
   }

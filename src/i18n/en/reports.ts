@@ -10,7 +10,8 @@ export default {
   textTooLong: 'Shorten this to {{maximum}} characters. It has {{length}}.',
   saveFailed:
     'This could not be saved on your phone. Free some space and try again.',
-  refused: '{{kind}} not accepted: {{message}}',
+  refused: '{{kind}} not accepted. The server says: “{{message}}”',
+  refusalReason: 'This was not accepted. The server says: “{{message}}”',
   queued: {
     title: 'Queued',
     message:

@@ -10,7 +10,10 @@ export default {
   textTooLong: 'Skróć tekst do {{maximum}} znaków. Teraz: {{length}}.',
   saveFailed:
     'Nie udało się zapisać w telefonie. Zwolnij trochę miejsca i spróbuj ponownie.',
-  refused: '{{kind}} – nie przyjęto: {{message}}',
+  refused:
+    '{{kind}} – nie przyjęto. Odpowiedź serwera (po angielsku): „{{message}}”',
+  refusalReason:
+    'Nie przyjęto zgłoszenia. Odpowiedź serwera (po angielsku): „{{message}}”',
   queued: {
     title: 'W kolejce',
     message: 'Zapisano w telefonie. Wyślemy, gdy tylko serwer będzie dostępny.',

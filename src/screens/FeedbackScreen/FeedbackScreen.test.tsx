@@ -44,7 +44,11 @@ it("returns to the text with the server's message after a refusal", async () => 
     store.set(refuseItemAtom, store.get(outboxAtom)[0], 'text: is too long'),
   );
 
-  expect(screen.getByText('text: is too long')).toBeTruthy();
+  expect(
+    screen.getByText(
+      'This was not accepted. The server says: “text: is too long”',
+    ),
+  ).toBeTruthy();
   expect(screen.getByLabelText('Message').props.value).toBe('Wind correction');
 });
 

@@ -64,7 +64,12 @@ export function OutboxItemCard({
           {text}
         </Text>
       )}
-      {isRefused && <Notice tone="danger" message={item.message} />}
+      {isRefused && (
+        <Notice
+          tone="danger"
+          message={t('refusalReason', {message: item.message})}
+        />
+      )}
     </Card>
   );
 }
