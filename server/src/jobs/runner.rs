@@ -14,7 +14,9 @@ use crate::state::AppState;
 
 /// How often the scheduler looks for due jobs. The times of the last runs are in the database,
 /// so a restart or a second instance does not repeat a fetch.
-const POLL_INTERVAL: Duration = Duration::from_secs(1);
+/// It is a cron expression (every second) because the scheduler never runs a repeated job again
+/// once a tick is later than its interval.
+const POLL_SCHEDULE: &str = "* * * * * *";
 /// Ends a run that hangs on a database connection that the network dropped silently.
 const RUN_TIMEOUT: Duration = Duration::from_mins(30);
 
@@ -23,7 +25,7 @@ pub async fn start_scheduler(state: Arc<AppState>) -> Result<JobScheduler, JobSc
     for &job in JOBS.iter().filter(|job| (job.is_enabled)(&state.config)) {
         let state = state.clone();
         let run_lock = Arc::new(Mutex::new(()));
-        let poll = tokio_cron_scheduler::Job::new_repeated_async(POLL_INTERVAL, move |_, _| {
+        let poll = tokio_cron_scheduler::Job::new_async(POLL_SCHEDULE, move |_, _| {
             Box::pin(poll_job(state.clone(), job, run_lock.clone()))
         })?;
         scheduler.add(poll).await?;
