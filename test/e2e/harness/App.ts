@@ -32,7 +32,7 @@ export interface OpenOptions {
   query?: string;
 }
 
-function createRoute({
+export function createRoute({
   route = [],
   altitudeFt = DEFAULT_ALTITUDE_FT,
   routeFields,
