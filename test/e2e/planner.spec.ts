@@ -2,8 +2,8 @@ import type {Locator, Page} from '@playwright/test';
 
 import {NM_PER_DEGREE, getDistanceNm} from '@/domain/geo';
 
-import {expect, test} from './fixtures';
-import {getMapCamera} from './mapDriver';
+import {expect, SCENARIO, test} from './fixtures';
+import {centerMapOn, getMapCamera} from './mapDriver';
 
 const DRAG_STEP_COUNT = 20;
 /** Longer than the delay before a pressable reports a press. */
@@ -89,13 +89,17 @@ async function dragByTouch(
   });
 }
 
-test('acceptance 1: after the disclaimer, Aircraft asks for the first aircraft', async ({
+test('acceptance 1: after the disclaimer, the map shows airspace and Aircraft asks for the first aircraft', async ({
   app,
   page,
 }) => {
   await app.openFirstLaunch();
   await pressButton(page, 'I understand and accept');
   await pressButton(page, 'Not now');
+  await expect(page.getByRole('button', {name: /^EPWA/})).toBeInViewport();
+  await centerMapOn(page, SCENARIO.center, 9.3);
+  await expect(page.getByRole('img', {name: /^EPTS7,/})).toBeVisible();
+
   await openFromMore(page, /^Aircraft/);
   await expect(page.getByText('Add your first aircraft')).toBeVisible();
 });

@@ -15,6 +15,7 @@ export default {
   incomplete:
     'Some data has not been downloaded yet, so results may be missing.',
   coordinates: 'Coordinates',
+  openAerodrome: 'Aerodrome card of {{label}}',
   otherZone: 'Other',
   aerodromeKind: {
     INTERNATIONAL: 'Airport',

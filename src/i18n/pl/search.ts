@@ -16,6 +16,7 @@ export default {
   incomplete:
     'Część danych nie została jeszcze pobrana, więc wyniki mogą być niepełne.',
   coordinates: 'Współrzędne',
+  openAerodrome: 'Karta lotniska {{label}}',
   otherZone: 'Inna',
   aerodromeKind: {
     INTERNATIONAL: 'Port lotniczy',
@@ -32,7 +33,7 @@ export default {
     VFR: 'Punkt VFR',
     IFR: 'Punkt IFR',
     NAVAID: 'Pomoc radionawigacyjna',
-    USER: 'Punkt użytkownika',
+    USER: 'Własny punkt',
   },
   picker: {
     placeholder: 'Kod lub nazwa',

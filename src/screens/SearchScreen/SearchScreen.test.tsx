@@ -3,6 +3,7 @@ import {createStore} from 'jotai';
 
 import {recentSearchIdsAtom} from '@/atoms/recentSearches';
 
+import {pressButton} from '../../../test/pressButton';
 import {renderScreen} from '../../../test/renderWithProviders';
 
 function typeQuery(text: string): void {
@@ -34,4 +35,13 @@ it('lists recent items that still exist', async () => {
   store.set(recentSearchIdsAtom, ['aerodrome:removed', 'aerodrome:epka']);
   renderScreen('Search', {store});
   expect(await screen.findByText(/^EPKA/)).toBeOnTheScreen();
+});
+
+it('opens the card of an aerodrome', async () => {
+  renderScreen('Search');
+  typeQuery('EPKA');
+  await pressButton('Aerodrome card of EPKA');
+  expect(
+    await screen.findByRole('tab', {name: 'Frequencies'}),
+  ).toBeOnTheScreen();
 });

@@ -11,7 +11,6 @@ import {DataFooter} from '@/components/DataFooter';
 import {IconTile} from '@/components/IconTile';
 import {ListRow} from '@/components/ListRow';
 import {ScreenLayout} from '@/components/ScreenLayout';
-import {SearchResultRow} from '@/components/search/SearchResultRow';
 import {SearchField} from '@/components/SearchField';
 import {StateMessage} from '@/components/StateMessage';
 import {Text} from '@/components/Text';
@@ -22,6 +21,7 @@ import {useShowOnMap} from '@/hooks/useShowOnMap';
 
 import {CategoryChips} from './components/CategoryChips';
 import {MissingDataNotice} from './components/MissingDataNotice';
+import {ResultItem} from './components/ResultItem';
 import {useSearchResults} from './hooks/useSearchResults';
 
 export default function SearchScreen(): ReactElement {
@@ -99,7 +99,7 @@ export default function SearchScreen(): ReactElement {
         }
         ListFooterComponent={<DataFooter />}
         renderItem={({item: hit}) => (
-          <SearchResultRow hit={hit} onPress={() => selectItem(hit.item)} />
+          <ResultItem hit={hit} onPress={() => selectItem(hit.item)} />
         )}
       />
     );
