@@ -46,6 +46,19 @@ describe('iOS', () => {
     );
   });
 
+  it('has no App Transport Security exception outside Debug builds', () => {
+    expect(infoPlist).not.toMatch(/<key>NSAllows\w+<\/key>\s*<true\/>/);
+    expect(xcodeProject).toMatch(/Debug \]; then.*NSAllowsLocalNetworking/);
+  });
+
+  it('declares a scene delegate that the app defines', () => {
+    const [, className] = infoPlist.match(/\$\(PRODUCT_MODULE_NAME\)\.(\w+)/);
+
+    expect(readText('ios/Trawers/AppDelegate.swift')).toContain(
+      `class ${className}: UIResponder, UIWindowSceneDelegate`,
+    );
+  });
+
   it('has the version of package.json', () => {
     const {version} = JSON.parse(readText('package.json'));
 
