@@ -17,7 +17,6 @@ module.exports = {
   corePlugins: {fontWeight: false},
   theme: {
     colors: {...colors, transparent: 'transparent', white: '#FFFFFF'},
-    fontFamily: FONT_FAMILIES,
     fontSize: {
       xs: ['12px', '16px'],
       sm: ['13px', '18px'],
@@ -28,6 +27,8 @@ module.exports = {
       '3xl': ['28px', '34px'],
     },
     extend: {
+      // On a phone, NativeWind's preset extends `mono`; only another extension overrides it.
+      fontFamily: FONT_FAMILIES,
       borderRadius: {
         badge: '6px',
         control: '12px',
