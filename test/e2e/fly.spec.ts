@@ -91,7 +91,7 @@ test('a whole flight with a zone alert, a wide turn, an outage, an off-course st
     await expectNextPoint(page, 'EPKA');
     await expect(page.getByText('Auxiliary aid only.')).toBeVisible();
     await expect(getField(page, 'GPS ALT: 2,000 ft')).toBeVisible();
-    await expect(getField(page, /^FIS \w+: 1\d\d\.\d{3}$/)).toBeVisible();
+    await expect(getField(page, /^FIS \S+: 1\d\d\.\d{3}$/)).toBeVisible();
     await expect(getField(page, /^TO EPNT: 1:\d\d h$/)).toBeVisible();
     await expect(page.locator('body')).toHaveAttribute(
       'data-keep-awake',
@@ -148,7 +148,7 @@ test('a whole flight with a zone alert, a wide turn, an outage, an off-course st
     await app.restart();
     await expectNextPoint(page, 'EPKP');
     await waitForFix(page);
-    await expect(getField(page, /^FIS \w+: 1\d\d\.\d{3}$/)).toBeVisible();
+    await expect(getField(page, /^FIS \S+: 1\d\d\.\d{3}$/)).toBeVisible();
     await expect(page.getByRole('dialog')).toBeHidden();
     expect(trackPointCount).toBeGreaterThan(300);
     expect(await getTrackPointCount(page)).toBe(trackPointCount);

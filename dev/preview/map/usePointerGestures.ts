@@ -79,7 +79,7 @@ export function usePointerGestures(
       const point = getPoint(event);
       const {start, previous} = current;
       if (
-        current.state === 'PRESSED' &&
+        current.state !== 'PANNING' &&
         Math.hypot(point.x - start.x, point.y - start.y) > PAN_THRESHOLD_PT
       ) {
         clearTimeout(current.longPressTimer);
