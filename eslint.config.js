@@ -30,6 +30,34 @@ const NATIVE_RESTRICTION = {
   message: 'Use PlatformServices; only src/platform/native imports this.',
 };
 
+// Dependencies pull in Node's types, so the `lib` setting alone accepts most of these.
+const MISSING_API_MESSAGE =
+  'Hermes or React Native lacks this API, or implements only part of it.';
+const MISSING_GLOBALS = [
+  'Atomics',
+  'Buffer',
+  'crypto',
+  'FinalizationRegistry',
+  'process',
+  'SharedArrayBuffer',
+  'structuredClone',
+  'TextDecoder',
+  'URL',
+];
+const MISSING_PROPERTIES = [
+  ...['formatToParts', 'groupBy', 'throwIfAborted', 'toSorted'].map(
+    property => ({property}),
+  ),
+  ...[
+    'DisplayNames',
+    'ListFormat',
+    'Locale',
+    'RelativeTimeFormat',
+    'Segmenter',
+  ].map(property => ({object: 'Intl', property})),
+  {object: 'AbortSignal'},
+];
+
 function createImportRule(files, patterns) {
   return {
     files,
@@ -97,16 +125,13 @@ module.exports = [
     rules: {
       'no-restricted-globals': [
         'error',
-        'TextDecoder',
-        'structuredClone',
-        'crypto',
-        'Buffer',
+        ...MISSING_GLOBALS.map(name => ({name, message: MISSING_API_MESSAGE})),
       ],
       'no-restricted-properties': [
         'error',
-        ...['toSorted', 'groupBy'].map(property => ({
-          property,
-          message: 'Hermes lacks this method.',
+        ...MISSING_PROPERTIES.map(api => ({
+          ...api,
+          message: MISSING_API_MESSAGE,
         })),
       ],
     },
