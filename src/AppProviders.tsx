@@ -47,6 +47,8 @@ export function AppProviders({
     void i18n.changeLanguage(resolveLanguage(language));
   }, [language]);
 
+  useLayoutEffect(() => services.setColorScheme(theme), [services, theme]);
+
   const navigationTheme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
     const {background} = isDark ? DARK_COLORS : LIGHT_COLORS;

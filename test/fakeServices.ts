@@ -13,9 +13,9 @@ export function createFakeFileStorage(
     async downloadFile(url, path) {
       files.set(path, await download(url));
     },
-    async readFileBytes(path) {
+    async readFileBytes(path, maxLength) {
       return (
-        files.get(path) ??
+        files.get(path)?.subarray(0, maxLength) ??
         Promise.reject(new Error(`No stored file at ${path}`))
       );
     },
@@ -61,6 +61,7 @@ export function createFakeServices(
     pickFile: async () => null,
     shareText: jest.fn(async () => {}),
     shareFile: jest.fn(async () => {}),
+    setColorScheme: jest.fn(),
     setKeepAwake: jest.fn(),
     openSystemSettings: jest.fn(async () => {}),
     subscribeToUncaughtErrors: () => () => {},

@@ -19,12 +19,12 @@ export const previewFileStorage: FileStorage = {
     });
     await (await openCache()).put(`/${path}`, new Response(data));
   },
-  async readFileBytes(path) {
+  async readFileBytes(path, maxLength) {
     const blob = await readBlob(path);
     if (blob === undefined) {
       throw new Error(`No stored file at ${path}`);
     }
-    return new Uint8Array(await blob.arrayBuffer());
+    return new Uint8Array(await blob.slice(0, maxLength).arrayBuffer());
   },
   async getFileUri(path) {
     const blob = await readBlob(path);

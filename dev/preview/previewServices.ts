@@ -28,6 +28,10 @@ export const previewServices: PlatformServices = {
   shareText: (title, text) =>
     saveFile({name: `${title}.txt`, mimeType: 'text/plain', text}),
   shareFile: saveFile,
+  setColorScheme: scheme => {
+    document.documentElement.style.colorScheme =
+      scheme === 'system' ? 'light dark' : scheme;
+  },
   setKeepAwake: isEnabled => {
     document.body.dataset.keepAwake = String(isEnabled);
   },

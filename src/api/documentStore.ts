@@ -71,11 +71,11 @@ export async function storeDocument(
   const path = `${DIRECTORY}/${getFilePrefix(document)}${document.effectiveDate ?? UNDATED}.pdf`;
   await fileStorage.downloadFile(document.url, path, options);
 
-  const bytes = await fileStorage.readFileBytes(path);
-  if (
-    String.fromCharCode(...bytes.subarray(0, PDF_SIGNATURE.length)) !==
-    PDF_SIGNATURE
-  ) {
+  const signature = await fileStorage
+    .readFileBytes(path, PDF_SIGNATURE.length)
+    // Android rejects a partial read of an empty file.
+    .catch(() => []);
+  if (String.fromCharCode(...signature) !== PDF_SIGNATURE) {
     await fileStorage.removeFile(path);
     throw new Error(`Reply of ${document.url} is not a PDF`);
   }

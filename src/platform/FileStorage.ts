@@ -17,7 +17,8 @@ export interface FileStorage {
     path: string,
     options?: DownloadOptions,
   ): Promise<void>;
-  readFileBytes(path: string): Promise<Uint8Array>;
+  /** The whole file, or its first `maxLength` bytes. */
+  readFileBytes(path: string, maxLength?: number): Promise<Uint8Array>;
   /** A URI for an image or PDF view, or `null` if the file is not stored. */
   getFileUri(path: string): Promise<string | null>;
   /** Empty if the directory does not exist. */

@@ -36,6 +36,8 @@ export interface PlatformServices {
   pickFile(): Promise<PickedFile | null>;
   shareText(title: string, text: string): Promise<void>;
   shareFile(file: SharedFile): Promise<void>;
+  /** Themes what the system draws: share sheet, file picker, text menus and navigation bar. */
+  setColorScheme(scheme: 'system' | 'light' | 'dark'): void;
   setKeepAwake(isEnabled: boolean): void;
   openSystemSettings(): Promise<void>;
   /** Calls `listener` before the platform handles the error. Returns the function that unsubscribes. */

@@ -2,7 +2,7 @@ import {
   activateKeepAwake,
   deactivateKeepAwake,
 } from '@sayem314/react-native-keep-awake';
-import {Linking} from 'react-native';
+import {Appearance, Linking} from 'react-native';
 import {getVersion} from 'react-native-device-info';
 
 import type {PlatformServices} from '../PlatformServices';
@@ -28,6 +28,8 @@ export const nativeServices: PlatformServices = {
   shareText,
   shareFile,
   subscribeToUncaughtErrors,
+  setColorScheme: scheme =>
+    Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme),
   setKeepAwake: isEnabled =>
     isEnabled ? activateKeepAwake() : deactivateKeepAwake(),
   openSystemSettings: () => Linking.openSettings(),

@@ -13,6 +13,8 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   exists: async path => mockFiles.has(path),
   unlink: async path => mockFiles.delete(path),
   readFile: async path => Buffer.from(mockFiles.get(path)).toString('base64'),
+  read: async (path, length) =>
+    Buffer.from(mockFiles.get(path).slice(0, length)).toString('base64'),
   moveFile: async (from, to) => {
     if (mockFiles.has(to)) {
       throw new Error(`${to} exists`);
@@ -54,6 +56,23 @@ it('leaves no file after an interrupted download', async () => {
 
   await expect(downloadChart()).rejects.toThrow('Connection reset');
   expect(mockFiles.size).toBe(0);
+});
+
+it('rejects when iOS reports an interruption as resumable', async () => {
+  mockDownload([1], () => new Promise(() => {}));
+  const download = downloadChart();
+
+  downloadFile.mock.lastCall[0].resumable({jobId: 7});
+
+  await expect(download).rejects.toThrow('was interrupted');
+});
+
+it('reads only the requested start of a file', async () => {
+  mockFiles.set('/documents/offline/pdf/a.pdf', [1, 2, 3]);
+
+  expect([...(await nativeFileStorage.readFileBytes('pdf/a.pdf', 2))]).toEqual([
+    1, 2,
+  ]);
 });
 
 it('does not store an error page', async () => {

@@ -8,6 +8,7 @@ import {
   readDir,
   stopDownload,
   unlink,
+  type DownloadResultT,
 } from '@dr.pogodin/react-native-fs';
 import {v4 as createUuid} from 'uuid';
 
@@ -36,25 +37,29 @@ async function downloadTo(
   if (signal?.aborted) {
     throw new Error(`Download of ${url} was aborted`);
   }
-  const {jobId, promise} = downloadFile({
-    fromUrl: url,
-    toFile: absolutePath,
-    connectionTimeout: IDLE_TIMEOUT_MS,
-    readTimeout: IDLE_TIMEOUT_MS,
-    progressInterval: PROGRESS_INTERVAL_MS,
-    // iOS sends no progress events without a `begin` callback.
-    begin: () => onProgress?.(0),
-    progress: ({bytesWritten, contentLength}) => {
-      if (contentLength > 0) {
-        onProgress?.(Math.min(1, bytesWritten / contentLength));
-      }
-    },
+  const {statusCode} = await new Promise<DownloadResultT>((resolve, reject) => {
+    const {jobId, promise} = downloadFile({
+      fromUrl: url,
+      toFile: absolutePath,
+      connectionTimeout: IDLE_TIMEOUT_MS,
+      readTimeout: IDLE_TIMEOUT_MS,
+      progressInterval: PROGRESS_INTERVAL_MS,
+      // iOS sends no progress events without a `begin` callback.
+      begin: () => onProgress?.(0),
+      progress: ({bytesWritten, contentLength}) => {
+        if (contentLength > 0) {
+          onProgress?.(Math.min(1, bytesWritten / contentLength));
+        }
+      },
+      // On iOS, `promise` never settles after an interruption that could be resumed.
+      resumable: () => reject(new Error(`Download of ${url} was interrupted`)),
+    });
+    const abortDownload = (): void => stopDownload(jobId);
+    signal?.addEventListener('abort', abortDownload);
+    promise
+      .finally(() => signal?.removeEventListener('abort', abortDownload))
+      .then(resolve, reject);
   });
-  const abortDownload = (): void => stopDownload(jobId);
-  signal?.addEventListener('abort', abortDownload);
-  const {statusCode} = await promise.finally(() =>
-    signal?.removeEventListener('abort', abortDownload),
-  );
   if (statusCode !== 200) {
     throw new Error(`Download of ${url} failed with status ${statusCode}`);
   }
@@ -76,7 +81,8 @@ export const nativeFileStorage: FileStorage = {
       await removeIfPresent(temporaryPath);
     }
   },
-  readFileBytes: path => readBytes(getAbsolutePath(path)),
+  readFileBytes: (path, maxLength) =>
+    readBytes(getAbsolutePath(path), maxLength),
   async getFileUri(path) {
     const absolutePath = getAbsolutePath(path);
     return (await exists(absolutePath)) ? `file://${absolutePath}` : null;

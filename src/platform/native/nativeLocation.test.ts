@@ -120,3 +120,26 @@ it('requests no fix without permission', async () => {
   expect(await nativeLocation.getCurrentFix()).toBeNull();
   expect(Geolocation.getCurrentPosition).not.toHaveBeenCalled();
 });
+
+it('takes a network fix while GPS has no reply', async () => {
+  Geolocation.getCurrentPosition.mockImplementation(
+    (emitPosition, _emitError, {enableHighAccuracy}) => {
+      if (!enableHighAccuracy) {
+        emitPosition({coords: COORDS, timestamp: 7});
+      }
+    },
+  );
+
+  expect(await nativeLocation.getCurrentFix()).toMatchObject({
+    lat: 52,
+    lon: 20,
+  });
+});
+
+it('has no fix when both providers fail', async () => {
+  Geolocation.getCurrentPosition.mockImplementation(
+    (_emitPosition, emitError) => emitError({code: 3}),
+  );
+
+  expect(await nativeLocation.getCurrentFix()).toBeNull();
+});

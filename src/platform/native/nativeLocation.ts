@@ -34,7 +34,6 @@ const WATCH_OPTIONS = {
   maximumAge: 0,
 };
 const SINGLE_FIX_OPTIONS = {
-  enableHighAccuracy: true,
   timeout: 15_000,
   maximumAge: 60_000,
 };
@@ -79,6 +78,16 @@ function convertToFix({coords, timestamp}: GeolocationResponse): LocationFix {
   };
 }
 
+function requestFix(enableHighAccuracy: boolean): Promise<LocationFix> {
+  return new Promise((resolve, reject) =>
+    Geolocation.getCurrentPosition(
+      position => resolve(convertToFix(position)),
+      reject,
+      {...SINGLE_FIX_OPTIONS, enableHighAccuracy},
+    ),
+  );
+}
+
 export const nativeLocation: LocationService = {
   getPermission,
   async requestPermission() {
@@ -89,13 +98,9 @@ export const nativeLocation: LocationService = {
     if ((await getPermission()) === 'DENIED') {
       return null;
     }
-    return new Promise(resolve =>
-      Geolocation.getCurrentPosition(
-        position => resolve(convertToFix(position)),
-        () => resolve(null),
-        SINGLE_FIX_OPTIONS,
-      ),
-    );
+    // On Android each request uses one provider. GPS fails indoors or with approximate permission,
+    // and the network provider fails offline.
+    return Promise.any([requestFix(true), requestFix(false)]).catch(() => null);
   },
   watchFixes(onFix, onError) {
     const watchId = Geolocation.watchPosition(

@@ -50,3 +50,12 @@ it('starts no receiver when it is stopped during the prompt', async () => {
   await jest.advanceTimersByTimeAsync(POLL_INTERVAL_MS);
   expect(location.isWatching).toBe(false);
 });
+
+it('reports approximate permission when the watch is refused for it', async () => {
+  const location = new FakeLocation('APPROXIMATE');
+  const onPermission = await startWatch(location);
+
+  location.emitError('DENIED');
+
+  expect(onPermission).toHaveBeenLastCalledWith('APPROXIMATE');
+});

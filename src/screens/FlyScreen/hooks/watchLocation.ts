@@ -36,7 +36,10 @@ export function watchLocation(
             error => {
               if (error === 'DENIED') {
                 watchPermission = 'DENIED';
-                onPermission('DENIED');
+                // Android refuses a GPS watch under approximate permission with the same error.
+                onPermission(
+                  permission === 'APPROXIMATE' ? permission : 'DENIED',
+                );
               }
             },
           );
