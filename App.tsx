@@ -11,6 +11,7 @@ import {useDiagnostics} from '@/hooks/useDiagnostics';
 import {useOutboxSender} from '@/hooks/useOutboxSender';
 import {useSession} from '@/hooks/useSession';
 import {useTerrainDownload} from '@/hooks/useTerrainDownload';
+import {SheetUnderlay} from '@/modals/SheetUnderlay';
 import {Navigation} from '@/navigation/Navigation';
 import type {PlatformServices} from '@/platform/PlatformServices';
 
@@ -25,7 +26,9 @@ export default function App({
     <AppProviders services={services} apiClient={apiClient}>
       <BackgroundTasks />
       <ErrorBoundary>
-        <Navigation />
+        <SheetUnderlay>
+          <Navigation />
+        </SheetUnderlay>
       </ErrorBoundary>
     </AppProviders>
   );

@@ -78,7 +78,7 @@ export function TextField({
         {trailing}
       </View>
       {error ? (
-        <Text role="alert" className="text-sm text-danger">
+        <Text role="alert" aria-live="polite" className="text-sm text-danger">
           {error}
         </Text>
       ) : (

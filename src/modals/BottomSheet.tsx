@@ -1,6 +1,7 @@
 import {Portal} from '@gorhom/portal';
 import {useIsFocused} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {useEffect, type ReactElement} from 'react';
+import {Keyboard} from 'react-native';
 
 import {SheetPanel, type SheetPanelProps} from './SheetPanel';
 
@@ -12,9 +13,17 @@ export function BottomSheet({
   isVisible,
   ...panelProps
 }: SheetPanelProps & {isVisible: boolean}): ReactElement | null {
-  const isScreenFocused = useIsFocused();
+  const isOpen = useIsFocused() && isVisible;
 
-  if (!isVisible || !isScreenFocused) {
+  useEffect(() => {
+    if (isOpen) {
+      // KeyboardAvoidingView ignores a keyboard that was already up, which would cover the sheet.
+      // This runs before the content mounts, so a field in the sheet can still take the focus.
+      Keyboard.dismiss();
+    }
+  }, [isOpen]);
+
+  if (!isOpen) {
     return null;
   }
   return (

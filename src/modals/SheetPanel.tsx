@@ -1,4 +1,5 @@
 import X from 'lucide-react-native/icons/x';
+import {useSetAtom} from 'jotai';
 import {useEffect, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -20,11 +21,16 @@ import Animated, {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {scheduleOnRN} from 'react-native-worklets';
 
+import {modalSheetCountAtom} from '@/atoms/modalSheets';
 import {IconButton} from '@/components/IconButton';
 import {Text} from '@/components/Text';
 import {FLOATING_SHADOW} from '@/theme';
 
 const MAX_WIDTH = 560;
+const SIDE_SHEET_WIDTH = 400;
+const SIDE_SHEET_MARGIN = 8;
+/** In a low window, a sheet may grow to this height whatever its `maxHeightFraction`. */
+const READABLE_HEIGHT = 330;
 const ENTRY_OFFSET = 160;
 const ANIMATION_DURATION_MS = 180;
 const CLOSE_DISTANCE = 80;
@@ -54,7 +60,10 @@ export function SheetPanel({
 }: SheetPanelProps): ReactElement {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
-  const {height} = useWindowDimensions();
+  const {width, height} = useWindowDimensions();
+  // In landscape, a centred sheet would hide the part of the map that it describes.
+  const isSideSheet = !hasBackdrop && width > height;
+  const setModalSheetCount = useSetAtom(modalSheetCountAtom);
   const offsetY = useSharedValue(ENTRY_OFFSET);
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{translateY: offsetY.get()}],
@@ -63,6 +72,13 @@ export function SheetPanel({
   useEffect(() => {
     offsetY.set(withTiming(0, {duration: ANIMATION_DURATION_MS}));
   }, [offsetY]);
+
+  useEffect(() => {
+    if (hasBackdrop) {
+      setModalSheetCount(count => count + 1);
+      return () => setModalSheetCount(count => count - 1);
+    }
+  }, [hasBackdrop, setModalSheetCount]);
 
   useEffect(() => {
     if (Platform.OS !== 'android') {
@@ -96,6 +112,7 @@ export function SheetPanel({
       behavior="padding"
       pointerEvents="box-none"
       accessibilityViewIsModal={hasBackdrop}
+      onAccessibilityEscape={onClose}
       style={[
         StyleSheet.absoluteFill,
         {justifyContent: 'flex-end', paddingTop: insets.top},
@@ -105,24 +122,25 @@ export function SheetPanel({
           accessible={false}
           focusable={false}
           onPress={() => onClose()}
-          className="absolute inset-0 bg-[#0C101580]"
+          className="absolute inset-0 bg-[#00000085]"
         />
       )}
       <Animated.View
         style={[
           {
             width: '100%',
-            maxWidth: MAX_WIDTH,
-            maxHeight: height * maxHeightFraction,
+            maxWidth: isSideSheet ? SIDE_SHEET_WIDTH : MAX_WIDTH,
+            maxHeight: Math.max(READABLE_HEIGHT, height * maxHeightFraction),
             flexShrink: 1,
-            alignSelf: 'center',
+            alignSelf: isSideSheet ? 'flex-end' : 'center',
+            marginRight: isSideSheet ? insets.right + SIDE_SHEET_MARGIN : 0,
           },
           slideStyle,
         ]}>
         <View
           role="dialog"
           aria-label={title}
-          className="shrink rounded-t-sheet bg-surface"
+          className="shrink rounded-t-sheet border-x border-t border-border bg-surface"
           style={[FLOATING_SHADOW, {paddingBottom: insets.bottom}]}>
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false} className="pb-2 pl-4 pr-1.5">
@@ -152,7 +170,9 @@ export function SheetPanel({
             keyboardShouldPersistTaps="handled">
             {children}
           </ScrollView>
-          {footer ? <View className="px-4 pb-4">{footer}</View> : null}
+          {footer ? (
+            <View className="border-t border-border px-4 py-3">{footer}</View>
+          ) : null}
         </View>
       </Animated.View>
     </KeyboardAvoidingView>

@@ -1,4 +1,4 @@
-import {AccessibilityInfo} from 'react-native';
+import {AccessibilityInfo, Keyboard} from 'react-native';
 import Toast from 'react-native-root-toast';
 
 import {FONT_FAMILIES, LIGHT_COLORS} from '@/theme';
@@ -6,6 +6,8 @@ import {FONT_FAMILIES, LIGHT_COLORS} from '@/theme';
 const DURATION_MS = 3500;
 /** Clears a screen's footer and the home bar. */
 const BOTTOM_OFFSET = 120;
+/** Clears a screen's header. */
+const TOP_OFFSET = 64;
 
 let visibleToast: ReturnType<typeof Toast.show> | undefined;
 
@@ -16,7 +18,8 @@ export function showToast(message: string): void {
   AccessibilityInfo.announceForAccessibility(message);
   visibleToast = Toast.show(message, {
     duration: DURATION_MS,
-    position: -BOTTOM_OFFSET,
+    // The library avoids only a keyboard that opens after the toast.
+    position: Keyboard.isVisible() ? TOP_OFFSET : -BOTTOM_OFFSET,
     opacity: 1,
     shadow: false,
     backgroundColor: LIGHT_COLORS.panel,

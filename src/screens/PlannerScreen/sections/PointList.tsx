@@ -42,8 +42,9 @@ export const PointList = memo(function PointListView({
   const {applyEdit} = useRouteEditor();
   // The list resets a dropped row only when it renders again, which a refused move does not cause.
   const [refusedMoveCount, setRefusedMoveCount] = useState(0);
-  // Vertical only, which leaves the horizontal back gesture to the navigator.
-  const panGesture = useMemo(() => Gesture.Pan().activeOffsetY([-4, 4]), []);
+  // Vertical only, which leaves the horizontal back gesture to the navigator. An active pan cancels
+  // a press, so the offset is Android's touch slop.
+  const panGesture = useMemo(() => Gesture.Pan().activeOffsetY([-8, 8]), []);
 
   function movePoint(fromIndex: number, toIndex: number): void {
     if (!applyEdit({type: 'movePoint', fromIndex, toIndex})) {
