@@ -64,7 +64,7 @@ export function FlightMap({
         className="absolute inset-x-3 flex-row items-end"
         style={{bottom: bottomInset + CONTROLS_MARGIN}}>
         {showsDestination && (
-          <View className="rounded-card bg-panel px-3 pb-1 pt-1.5">
+          <View className="rounded-card border border-outline bg-panel px-3 pb-1 pt-1.5">
             <StripField
               label={t('strip.destination', {
                 point: points[points.length - 1].label,
