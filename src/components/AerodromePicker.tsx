@@ -67,6 +67,7 @@ export function AerodromePicker({
           typedText ?? [value?.icao, value?.name].filter(Boolean).join(' ')
         }
         error={error}
+        boxClassName="border-outline bg-surface"
         selectTextOnFocus
         onChangeText={newText => {
           setTypedText(newText);

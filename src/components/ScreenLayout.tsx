@@ -1,16 +1,18 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, useWindowDimensions, View} from 'react-native';
+import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {useColumnPadding} from '@/hooks/useColumnPadding';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 import {mergeClassNames} from '@/utils/mergeClassNames';
 
 import {IconButton} from './IconButton';
 import {Text} from './Text';
 
-const MAX_CONTENT_WIDTH = 720;
+/** A longer title, such as a document's, is smaller and may take two lines. */
+const MAX_LARGE_TITLE_LENGTH = 26;
 
 interface ScreenLayoutProps {
   title: string;
@@ -38,12 +40,7 @@ export function ScreenLayout({
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
-  const {width} = useWindowDimensions();
-  const margin = isFullWidth ? 0 : (width - MAX_CONTENT_WIDTH) / 2;
-  const columnStyle = {
-    paddingLeft: Math.max(insets.left, margin),
-    paddingRight: Math.max(insets.right, margin),
-  };
+  const columnStyle = useColumnPadding(isFullWidth);
   const backgroundClassName =
     background === 'surface' ? 'bg-surface' : 'bg-background';
 
@@ -67,8 +64,11 @@ export function ScreenLayout({
             />
             <Text
               role="heading"
-              numberOfLines={1}
-              className="flex-1 font-bold text-xl">
+              numberOfLines={2}
+              className={mergeClassNames(
+                'flex-1 font-bold',
+                title.length > MAX_LARGE_TITLE_LENGTH ? 'text-base' : 'text-xl',
+              )}>
               {title}
             </Text>
             {headerRight}

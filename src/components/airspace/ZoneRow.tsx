@@ -52,7 +52,7 @@ export function ZoneRow({
   if (distanceNm !== undefined) {
     badges.push(
       distanceNm === 0
-        ? {label: t('inside'), tone: 'brand'}
+        ? {label: t('atPosition'), tone: 'brand'}
         : {
             label: t('distanceAway', {distance: formatDistance(distanceNm)}),
             tone: 'neutral',

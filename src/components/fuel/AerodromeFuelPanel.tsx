@@ -28,7 +28,7 @@ export function AerodromeFuelPanel({
     ) ?? [];
 
   return (
-    <ResourceView resource={resource}>
+    <ResourceView resource={resource} notCheckedTitle={t('notChecked')}>
       {() => (
         <View className="grow gap-3 p-4">
           {fuelPoints.map(fuelPoint => (

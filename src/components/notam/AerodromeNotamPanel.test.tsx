@@ -14,6 +14,16 @@ describe('AerodromeNotamPanel', () => {
     expect(screen.queryByText('EPWA · Taxiway closed')).toBeNull();
   });
 
+  it('lists a current item before a future one', async () => {
+    renderWithProviders(
+      <AerodromeNotamPanel aerodrome={getAerodrome('EPKK')} />,
+    );
+
+    const [firstTitle, secondTitle] = await screen.findAllByText(/^EPKK · /);
+    expect(firstTitle).toHaveTextContent('EPKK · Taxiway closed');
+    expect(secondTitle).toHaveTextContent('EPKK · ILS unserviceable');
+  });
+
   it('says that a foreign aerodrome is not checked', async () => {
     renderWithProviders(
       <AerodromeNotamPanel

@@ -40,7 +40,13 @@ export function NotamCard({
         <Text role="heading" className="flex-1 font-semibold">
           {getNotamTitle(notam, t)}
         </Text>
-        <Text className="text-xs text-secondary">{id}</Text>
+        <View className="items-end">
+          <Text className="text-xs text-secondary">{id}</Text>
+          {/* The map and the route check name an area by its English number. */}
+          {id !== notam.id && (
+            <Text className="text-xs text-secondary">{notam.id}</Text>
+          )}
+        </View>
       </View>
       <NotamBadges item={item} />
       <Text selectable className="font-mono text-sm">

@@ -66,7 +66,7 @@ export function ProfileHeader({
             <Chevron size={16} color={colors.secondary} />
           </Touchable>
           <Touchable
-            className="min-h-11 flex-1 justify-center py-1"
+            className="min-h-11 flex-1 justify-center py-2"
             onPress={() => navigation.navigate('RouteAirspace')}>
             <BadgeRow badges={badges} className="justify-end gap-1" />
           </Touchable>

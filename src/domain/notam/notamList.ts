@@ -1,7 +1,7 @@
 import type {Leg} from '@/domain/route/legs';
 import type {Notam} from '@/generated';
 
-import {getNotamCategory} from './category';
+import {getNotamCategory, NOTAM_CATEGORIES} from './category';
 import type {NotamCategory} from './category';
 import {isDuringFlight} from './relevance';
 import type {NotamRelation, RelevantNotam} from './relevance';
@@ -21,7 +21,7 @@ const RELATION_ORDER: NotamRelation['kind'][] = [
 
 /**
  * Drops expired items and sorts the rest: those in effect during the flight first, then
- * aerodromes before areas, then by location and the latest start.
+ * aerodromes before areas, then by location, current before future, and the latest start.
  */
 export function buildNotamList(
   relevantNotams: readonly RelevantNotam[],
@@ -41,6 +41,8 @@ export function buildNotamList(
         RELATION_ORDER.indexOf(a.relation.kind) -
           RELATION_ORDER.indexOf(b.relation.kind) ||
         compareCodes(a.notam.location, b.notam.location) ||
+        NOTAM_CATEGORIES.indexOf(a.category) -
+          NOTAM_CATEGORIES.indexOf(b.category) ||
         compareCodes(b.notam.fromUtc, a.notam.fromUtc),
     );
 }

@@ -1,5 +1,6 @@
 export default {
   title: 'Fuel',
+  notChecked: 'Fuel not checked',
   view: 'View',
   views: {list: 'List', map: 'Map'},
   allSources: 'All sources',

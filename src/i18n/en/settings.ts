@@ -42,7 +42,7 @@ export default {
       'Each time shows when the Trawers server last received the data. Trawers is not an official product of any of these providers.',
     age: '{{age}} ago',
     unreachable:
-      'The server cannot be reached. These are the last known update times.',
+      'The server cannot be reached. Update times may be old or missing.',
     failing: 'Last update failed',
     names: {
       airspace: 'Airspace, aerodromes and VFR points',
@@ -124,7 +124,7 @@ export default {
         name: 'VFR point, on request',
         meaning: 'Report when asked.',
       },
-      userPoint: {name: 'Your point', meaning: 'A place that you saved.'},
+      userPoint: {name: 'User point', meaning: 'A place that you saved.'},
       routePoint: {
         name: 'Route point',
         meaning: 'A turning point of your route.',

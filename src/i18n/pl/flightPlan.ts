@@ -26,7 +26,7 @@ export default {
   matchingUnavailable:
     'Lotniska i punkty nie zostały pobrane, więc nie sprawdzono dopasowań.',
   matched: 'Dopasowany',
-  newUserPoint: 'Nowy punkt własny',
+  newUserPoint: 'Nowy własny punkt',
   fileLabel: 'W pliku: „{{label}}”',
   merged: 'Scalono powtórzony punkt: {{labels}}',
   altitudeReplaced: '{{altitude}} z pliku jest poza zakresem',

@@ -1,5 +1,6 @@
 export default {
   title: 'Paliwo',
+  notChecked: 'Nie sprawdzono paliwa',
   view: 'Widok',
   views: {list: 'Lista', map: 'Mapa'},
   allSources: 'Wszystkie źródła',
@@ -19,8 +20,8 @@ export default {
     DIESEL: 'Olej napędowy',
   },
   order: {
-    route: 'Od najbliższych trasy',
-    position: 'Od najbliższych Ciebie',
+    route: 'Najbliżej trasy',
+    position: 'Najbliżej Ciebie',
     name: 'Alfabetycznie',
   },
   stationCount_one: '{{count}} stacja',

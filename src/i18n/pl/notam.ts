@@ -2,7 +2,7 @@ export default {
   title: 'NOTAM',
   category: {
     ACTIVE: 'Aktywne',
-    LATER_TODAY: 'Dziś później',
+    LATER_TODAY: 'Później dziś',
     FUTURE: 'Przyszłe',
   },
   filter: {

@@ -1,12 +1,13 @@
 export default {
   title: 'Profil',
-  chartLabel: 'Przekrój trasy. Te same strefy wymienia Przestrzeń na trasie.',
+  chartLabel:
+    'Przekrój trasy. Te same strefy znajdziesz na ekranie „Przestrzeń na trasie”.',
   expand: 'Powiększ profil',
   shrink: 'Zmniejsz profil',
   zoomIn: 'Przybliż profil',
   zoomOut: 'Oddal profil',
   setAllAltitudes: 'Ustaw wysokość wszystkich odcinków',
-  legAltitude: 'Wysokość z {{from}} do {{to}}',
+  legAltitude: 'Wysokość od {{from}} do {{to}}',
   hint: 'Przeciągnij odcinek, aby zmienić wysokość. Dotknij, aby zobaczyć strefy.',
   noTerrain: 'Brak danych terenu',
   terrainLoading: 'Wczytywanie terenu…',

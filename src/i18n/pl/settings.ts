@@ -42,7 +42,7 @@ export default {
       'Czas pokazuje, kiedy serwer ostatnio pobrał dane. Trawers nie jest oficjalnym produktem żadnego z tych dostawców.',
     age: '{{age}} temu',
     unreachable:
-      'Brak połączenia z serwerem. To ostatnie znane czasy aktualizacji.',
+      'Brak połączenia z serwerem. Czasy aktualizacji mogą być nieaktualne.',
     failing: 'Ostatnia aktualizacja nieudana',
     names: {
       airspace: 'Przestrzeń, lotniska i punkty VFR',
@@ -126,7 +126,7 @@ export default {
         meaning: 'Zgłoś, gdy poprosi o to służba.',
       },
       userPoint: {
-        name: 'Twój punkt',
+        name: 'Własny punkt',
         meaning: 'Miejsce zapisane przez Ciebie.',
       },
       routePoint: {name: 'Punkt trasy', meaning: 'Punkt zwrotny Twojej trasy.'},
@@ -134,7 +134,7 @@ export default {
         name: 'Lotnisko międzynarodowe',
         meaning: 'Spodziewaj się ruchu komunikacyjnego.',
       },
-      water: {name: 'Lądowisko wodne', meaning: 'Tylko wodnosamoloty.'},
+      water: {name: 'Lotnisko wodne', meaning: 'Tylko wodnosamoloty.'},
       paved: {
         name: 'Lotnisko, pas utwardzony',
         meaning: 'Kreska pokazuje kierunek pasa.',
@@ -153,7 +153,7 @@ export default {
       },
       heliport: {name: 'Lądowisko dla śmigłowców', meaning: 'Tylko śmigłowce.'},
       closed: {
-        name: 'Lotnisko nieczynne',
+        name: 'Lotnisko zamknięte',
         meaning: 'Tylko punkt orientacyjny.',
       },
       fuel: {

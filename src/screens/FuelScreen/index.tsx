@@ -96,7 +96,7 @@ export default function FuelScreen(): ReactElement {
         )
       }>
       <QueuedReportsNotice />
-      <ResourceView resource={resource}>
+      <ResourceView resource={resource} notCheckedTitle={t('notChecked')}>
         {allStations => (
           <>
             <FilterChips

@@ -105,3 +105,9 @@ it('says in the zone sheet that NOTAM areas are not checked', async () => {
   fireEvent(screen.getByTestId('map'), 'doublePress', SCENARIO.center);
   expect(await screen.findByText('NOTAM areas are not checked.')).toBeTruthy();
 });
+
+it('marks NOTAM in the menu as not checked instead of showing no unread item', async () => {
+  renderMapScreen({'/notams': () => ({status: 503})});
+  await waitUntilZonesLoaded();
+  expect(screen.getByRole('button', {name: 'NOTAM, not checked'})).toBeTruthy();
+});

@@ -12,6 +12,7 @@ import {CountBadge} from '@/components/CountBadge';
 import {Text} from '@/components/Text';
 import {Touchable} from '@/components/Touchable';
 import {useBriefingChanges} from '@/hooks/useBriefingChanges';
+import {useNotamAreaGap} from '@/hooks/useNotamAreaGap';
 import {useUnreadNotamCount} from '@/hooks/useUnreadNotamCount';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 import {useThemeColors} from '@/theme';
@@ -31,20 +32,25 @@ export function MainMenu({isRail}: {isRail: boolean}): ReactElement {
   const insets = useSafeAreaInsets();
   const navigation = useAppNavigation();
   const unreadNotamCount = useUnreadNotamCount();
+  const hasNotamGap = useNotamAreaGap() !== null;
   const changeCount = useBriefingChanges().changes.length;
-  const badges: Partial<Record<string, {count: number; label: string}>> = {
-    Briefing: {
-      count: changeCount,
-      label: t('changes.menuLabel', {ns: 'briefing', count: changeCount}),
-    },
-    Notam: {
-      count: unreadNotamCount,
-      label: t('menu.unread', {
-        label: t('menu.Notam'),
-        number: unreadNotamCount,
-      }),
-    },
-  };
+  const badges: Partial<Record<string, {count: number | null; label: string}>> =
+    {
+      Briefing: {
+        count: changeCount,
+        label: t('changes.menuLabel', {ns: 'briefing', count: changeCount}),
+      },
+      Notam:
+        hasNotamGap && unreadNotamCount === 0
+          ? {count: null, label: t('menu.notChecked', {label: t('menu.Notam')})}
+          : {
+              count: unreadNotamCount,
+              label: t('menu.unread', {
+                label: t('menu.Notam'),
+                number: unreadNotamCount,
+              }),
+            },
+    };
 
   return (
     <View
@@ -65,7 +71,7 @@ export function MainMenu({isRail}: {isRail: boolean}): ReactElement {
         return (
           <Touchable
             key={screen}
-            aria-label={badge?.count ? badge.label : label}
+            aria-label={badge && badge.count !== 0 ? badge.label : label}
             className={
               isRail
                 ? 'max-h-20 w-20 flex-1 items-center justify-center gap-0.5'
@@ -74,10 +80,12 @@ export function MainMenu({isRail}: {isRail: boolean}): ReactElement {
             onPress={() => navigation.navigate(screen)}>
             <View>
               <Icon size={23} strokeWidth={1.8} color={colors.foreground} />
-              <CountBadge
-                count={badge?.count ?? 0}
-                className="absolute -top-1.5 left-3.5"
-              />
+              {badge && (
+                <CountBadge
+                  count={badge.count}
+                  className="absolute -top-1.5 left-3.5"
+                />
+              )}
             </View>
             <Text
               numberOfLines={1}

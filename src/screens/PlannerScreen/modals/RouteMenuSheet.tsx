@@ -1,7 +1,7 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import FileUp from 'lucide-react-native/icons/file-up';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Share from 'lucide-react-native/icons/share';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -17,13 +17,13 @@ export function RouteMenuSheet({onClose}: {onClose: () => void}): ReactElement {
   const navigation = useAppNavigation();
   const {route, legs} = useActiveRoute();
   const {applyEdit} = useRouteEditor();
-  const {t: tFlightPlan} = useTranslation('flightPlan');
+  const {t: translateFlightPlan} = useTranslation('flightPlan');
   const shareRoute = useRouteExport();
 
   const actions: SheetAction[] = [
     {
       label: t('menu.savedRoutes'),
-      icon: FolderOpen,
+      icon: Bookmark,
       onPress: () => navigation.navigate('SavedRoutes'),
     },
     {
@@ -40,12 +40,12 @@ export function RouteMenuSheet({onClose}: {onClose: () => void}): ReactElement {
         onPress: () => applyEdit({type: 'reverse'}),
       },
       {
-        label: tFlightPlan('exportGpx'),
+        label: translateFlightPlan('exportGpx'),
         icon: Share,
         onPress: () => shareRoute(route, 'GPX'),
       },
       {
-        label: tFlightPlan('exportFpl'),
+        label: translateFlightPlan('exportFpl'),
         icon: Share,
         onPress: () => shareRoute(route, 'FPL'),
       },

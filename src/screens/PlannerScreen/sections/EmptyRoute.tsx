@@ -1,5 +1,5 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import FileUp from 'lucide-react-native/icons/file-up';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Route from 'lucide-react-native/icons/route';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -23,7 +23,7 @@ export function EmptyRoute(): ReactElement {
         <Button
           size="small"
           variant="secondary"
-          icon={FolderOpen}
+          icon={Bookmark}
           label={t('menu.savedRoutes')}
           onPress={() => navigation.navigate('SavedRoutes')}
         />
