@@ -16,7 +16,7 @@ export const ApiClientContext = createContext<AxiosInstance | null>(null);
 export function useApiClient(): AxiosInstance {
   const client = useContext(ApiClientContext);
   if (client === null) {
-    throw new Error('useApiClient was called outside ApiProvider');
+    throw new Error('useApiClient was called outside ApiClientContext');
   }
   return client;
 }

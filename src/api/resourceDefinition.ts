@@ -1,4 +1,4 @@
-import type {AxiosInstance} from 'axios';
+import {type AxiosInstance, HttpStatusCode} from 'axios';
 import type {z} from 'zod';
 
 import type {DatasetName} from '@/generated';
@@ -16,8 +16,6 @@ export interface ResourceDefinition<Body> {
   ): Promise<Reply<Body>>;
 }
 
-const NOT_MODIFIED = 304;
-
 /** A resource that is one GET request. Define it once, at module level. */
 export function defineResource<Body extends object>(
   dataset: ResourceDefinition<Body>['dataset'],
@@ -31,10 +29,14 @@ export function defineResource<Body extends object>(
     async fetchReply(client, previous) {
       const response = await client.get(path, {
         headers: previous?.etag ? {'If-None-Match': previous.etag} : {},
-        validateStatus: status => status === 200 || status === NOT_MODIFIED,
+        validateStatus: status =>
+          status === HttpStatusCode.Ok || status === HttpStatusCode.NotModified,
       });
       const asOfHeader: string | undefined = response.headers['x-as-of-utc'];
-      if (response.status === NOT_MODIFIED && previous !== undefined) {
+      if (
+        response.status === HttpStatusCode.NotModified &&
+        previous !== undefined
+      ) {
         return {...previous, asOfUtc: asOfHeader ?? previous.asOfUtc};
       }
       return {

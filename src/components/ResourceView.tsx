@@ -1,4 +1,3 @@
-import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -6,9 +5,8 @@ import {useTranslation} from 'react-i18next';
 import type {Resource} from '@/api/useResource';
 
 import {CachedDataNotice} from './CachedDataNotice';
-import {DataFooter} from './DataFooter';
+import {NotCheckedMessage} from './NotCheckedMessage';
 import {Skeleton} from './Skeleton';
-import {StateMessage} from './StateMessage';
 
 interface ResourceViewProps<Body> {
   resource: Resource<Body>;
@@ -35,20 +33,16 @@ export function ResourceView<Body>({
   }
   if (data === undefined || asOfMs === null) {
     return (
-      <>
-        <StateMessage
-          icon={failure === null ? CircleQuestionMark : CloudOff}
-          tone="caution"
-          title={notCheckedTitle ?? t('notChecked')}
-          message={
-            failure === null
-              ? (notCheckedMessage ?? t('resource.neverFetched'))
-              : t(`error.${failure}`)
-          }
-          action={{label: t('retry'), onPress: resource.refetch}}
-        />
-        <DataFooter />
-      </>
+      <NotCheckedMessage
+        icon={failure === null ? undefined : CloudOff}
+        title={notCheckedTitle ?? t('notChecked')}
+        message={
+          failure === null
+            ? (notCheckedMessage ?? t('resource.neverFetched'))
+            : t(`error.${failure}`)
+        }
+        onRetry={resource.refetch}
+      />
     );
   }
   return (

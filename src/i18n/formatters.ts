@@ -2,6 +2,7 @@ import 'dayjs/locale/pl';
 
 import type {TFunction} from 'i18next';
 
+import {UNLIMITED_FT, type VerticalLimits} from '@/domain/airspace';
 import {
   DAY_MS,
   getLocalClock,
@@ -13,8 +14,6 @@ import {convertToDisplayUnit, type Units} from '@/domain/units';
 import type {AltitudeReference} from '@/generated';
 
 import type {Language} from './resources';
-
-const UNLIMITED_FT = 99_900;
 
 /** Inputs are NM, kt, ft and epoch milliseconds. A `…Value` function omits the unit. */
 export interface Formatters extends Units {
@@ -30,6 +29,8 @@ export interface Formatters extends Units {
   formatAltitude(altitudeFt: number): string;
   /** `GND`, `1,000 ft AGL`, `2,500 ft`, `FL095` or `UNL` */
   formatLimit(limitFt: number, reference: AltitudeReference): string;
+  /** `GND–2,500 ft` */
+  formatLimits(limits: VerticalLimits): string;
   /** Three digits; north is `360`. */
   formatCourseValue(courseDeg: number): string;
   /** `093°M` */
@@ -48,6 +49,8 @@ export interface Formatters extends Units {
   formatUtcRange(fromMs: number, toMs: number): string;
   /** `12 Jan`, with the year if it is not that of `nowMs` */
   formatUtcDate(timeMs: number, nowMs: number): string;
+  /** `12 Jan 08:00Z` */
+  formatUtcTimestamp(timeMs: number, nowMs: number): string;
   /** `08:00Z` on the UTC day of `nowMs`, else `12 Jan 08:00Z` */
   formatUtcDateTime(timeMs: number, nowMs: number): string;
   formatLocalTimeValue(timeMs: number): string;
@@ -110,6 +113,8 @@ export function createFormatters(
         formatters.formatAltitude(limitFt) + (reference === 'AGL' ? ' AGL' : '')
       );
     },
+    formatLimits: ({lowerFt, lowerRef, upperFt, upperRef}) =>
+      `${formatters.formatLimit(lowerFt, lowerRef)}–${formatters.formatLimit(upperFt, upperRef)}`,
     formatCourseValue: courseDeg =>
       padNumber(Math.round(courseDeg) % 360 || 360, 3),
     formatCourse: courseMagDeg =>
@@ -143,14 +148,12 @@ export function createFormatters(
         clock.year() === getUtcClock(nowMs).year() ? 'D MMM' : 'D MMM YYYY',
       );
     },
-    formatUtcDateTime(timeMs, nowMs) {
-      const time = formatters.formatUtcTime(timeMs);
-      const isSameDay =
-        Math.floor(timeMs / DAY_MS) === Math.floor(nowMs / DAY_MS);
-      return isSameDay
-        ? time
-        : `${formatters.formatUtcDate(timeMs, nowMs)} ${time}`;
-    },
+    formatUtcTimestamp: (timeMs, nowMs) =>
+      `${formatters.formatUtcDate(timeMs, nowMs)} ${formatters.formatUtcTime(timeMs)}`,
+    formatUtcDateTime: (timeMs, nowMs) =>
+      Math.floor(timeMs / DAY_MS) === Math.floor(nowMs / DAY_MS)
+        ? formatters.formatUtcTime(timeMs)
+        : formatters.formatUtcTimestamp(timeMs, nowMs),
     formatLocalTimeValue: timeMs => getLocalClock(timeMs).format('HH:mm'),
     formatLocalTime: timeMs => `${formatters.formatLocalTimeValue(timeMs)} LT`,
     formatLocalAndUtcTime: timeMs =>

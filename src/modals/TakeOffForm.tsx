@@ -9,11 +9,11 @@ import {Notice} from '@/components/Notice';
 import {TextField} from '@/components/TextField';
 import {
   type TakeOff,
-  getLocalNoonMs,
   listTakeOffDays,
   parseTakeOff,
   suggestTakeOffMs,
 } from '@/domain/route/takeOff';
+import {getLocalNoonMs} from '@/domain/time';
 import {useFormatters} from '@/hooks/useFormatters';
 import {useNow} from '@/hooks/useNow';
 

@@ -33,14 +33,14 @@ export function Navigation(): ReactElement {
     <Stack.Navigator screenOptions={{headerShown: false}}>
       <Stack.Screen
         name={rootScreenName}
-        getComponent={SCREEN_LOADERS[rootScreenName]!}
+        getComponent={SCREEN_LOADERS[rootScreenName]}
         options={{animation: 'fade'}}
       />
       {DETAIL_SCREEN_NAMES.map(name => (
         <Stack.Screen
           key={name}
           name={name}
-          getComponent={SCREEN_LOADERS[name]!}
+          getComponent={SCREEN_LOADERS[name]}
         />
       ))}
     </Stack.Navigator>

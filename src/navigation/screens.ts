@@ -3,9 +3,7 @@ import type {ComponentType} from 'react';
 import type {ScreenParams} from './screenParams';
 
 /** Each screen's module is evaluated on its first visit, which keeps it out of the cold start. */
-export const SCREEN_LOADERS: Partial<
-  Record<keyof ScreenParams, () => ComponentType>
-> = {
+export const SCREEN_LOADERS: Record<keyof ScreenParams, () => ComponentType> = {
   Onboarding: () => require('@/screens/OnboardingScreen').default,
   Map: () => require('@/screens/MapScreen').default,
   Fly: () => require('@/screens/FlyScreen').default,

@@ -46,8 +46,13 @@ const ZONE_USES = [
 export function useZoneText(): ZoneText {
   const {t} = useTranslation('airspace');
   const {t: translateNotam} = useTranslation('notam');
-  const {formatLimit, formatUtcRange, formatUtcDate, formatUtcDateTime} =
-    useFormatters();
+  const {
+    formatLimit,
+    formatLimits,
+    formatUtcRange,
+    formatUtcDate,
+    formatUtcDateTime,
+  } = useFormatters();
   const nowMs = useNow();
   const today = getPlanDay(nowMs);
 
@@ -68,8 +73,7 @@ export function useZoneText(): ZoneText {
   }
 
   const text: ZoneText = {
-    formatLimits: ({lowerFt, lowerRef, upperFt, upperRef}) =>
-      `${formatLimit(lowerFt, lowerRef)}–${formatLimit(upperFt, upperRef)}`,
+    formatLimits,
     formatPeriod({fromMs, toMs}) {
       if (toMs === Infinity) {
         return t('period.openEnded', {time: formatUtcDateTime(fromMs, nowMs)});
@@ -109,8 +113,8 @@ export function useZoneText(): ZoneText {
       const time = t(`period.${reservation?.status ?? 'NOTAM'}`, {
         range: text.formatPeriod(period),
       });
-      const band = text.formatLimits(limits);
-      if (band === text.formatLimits(zone)) {
+      const band = formatLimits(limits);
+      if (band === formatLimits(zone)) {
         return time;
       }
       return `${time} · ${startsAtSurface(limits) ? t('upTo', {upper: formatLimit(limits.upperFt, limits.upperRef)}) : band}`;

@@ -1,9 +1,9 @@
-import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Inbox from 'lucide-react-native/icons/inbox';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {DataFooter} from '@/components/DataFooter';
+import {NotCheckedMessage} from '@/components/NotCheckedMessage';
 import {Notice} from '@/components/Notice';
 import {ResourceView} from '@/components/ResourceView';
 import {StateMessage} from '@/components/StateMessage';
@@ -27,7 +27,7 @@ export function NotamListView({
   children,
 }: NotamListViewProps): ReactElement {
   const {t} = useTranslation('notam');
-  const {t: tCommon} = useTranslation();
+
   const {formatUtcDateTime} = useFormatters();
   const nowMs = useNow();
   const gapMessage = gap ? describeNotamGap(gap, t) : undefined;
@@ -41,25 +41,24 @@ export function NotamListView({
         </>
       );
     }
+    if (gap || resource.failure || resource.asOfMs === null) {
+      return (
+        <NotCheckedMessage
+          title={t('notChecked')}
+          message={gapMessage ?? t('gapAdvice')}
+          onRetry={resource.refetch}
+        />
+      );
+    }
     return (
       <>
-        {gap || resource.failure || resource.asOfMs === null ? (
-          <StateMessage
-            icon={CircleQuestionMark}
-            tone="caution"
-            title={t('notChecked')}
-            message={gapMessage ?? t('gapAdvice')}
-            action={{label: tCommon('retry'), onPress: resource.refetch}}
-          />
-        ) : (
-          <StateMessage
-            icon={Inbox}
-            title={t('empty.title')}
-            message={t(emptyMessageKey, {
-              time: formatUtcDateTime(resource.asOfMs, nowMs),
-            })}
-          />
-        )}
+        <StateMessage
+          icon={Inbox}
+          title={t('empty.title')}
+          message={t(emptyMessageKey, {
+            time: formatUtcDateTime(resource.asOfMs, nowMs),
+          })}
+        />
         <DataFooter />
       </>
     );

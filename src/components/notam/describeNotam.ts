@@ -28,13 +28,11 @@ export function getNotamTitle(notam: Notam, t: Translate): string {
 export function describeValidity(
   notam: Notam,
   t: Translate,
-  {formatUtcDate, formatUtcTime}: Formatters,
+  {formatUtcTimestamp}: Formatters,
   nowMs: number,
 ): string {
-  function formatTime(timeUtc: string): string {
-    const timeMs = Date.parse(timeUtc);
-    return `${formatUtcDate(timeMs, nowMs)} ${formatUtcTime(timeMs)}`;
-  }
+  const formatTime = (timeUtc: string): string =>
+    formatUtcTimestamp(Date.parse(timeUtc), nowMs);
   const from = formatTime(notam.fromUtc);
   const validity =
     notam.toUtc === null

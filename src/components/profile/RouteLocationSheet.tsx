@@ -5,6 +5,7 @@ import {View} from 'react-native';
 
 import {markedPositionAtom} from '@/atoms/mapFocus';
 import {getRouteLocation} from '@/domain/profile';
+import {getLegTitle} from '@/domain/route/legs';
 import {getCrossingKey, type RouteAnalysis} from '@/domain/routeAnalysis';
 import {useFormatters} from '@/hooks/useFormatters';
 import {BottomSheet} from '@/modals/BottomSheet';
@@ -44,7 +45,7 @@ export function RouteLocationSheet({
   }, [lat, lon, setMarkedPosition]);
 
   const subtitle = [
-    `${leg.from.label} → ${leg.to.label}`,
+    getLegTitle(leg),
     formatAltitude(leg.altitudeFt),
     terrainFt === null
       ? t('noTerrain')

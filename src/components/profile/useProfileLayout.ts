@@ -73,7 +73,7 @@ export function useProfileLayout(
       distanceUnit,
       formatAltitudeValue,
       formatDistance,
-      formatLimit,
+      formatLimits,
       formatNumber,
       formatUtcRange,
     } = formatters;
@@ -117,10 +117,7 @@ export function useProfileLayout(
             t('airspace:leg.msa', {msa: formatAltitudeValue(msaFt)}),
           getZoneLines: ({zone, limits, period, state}) => [
             truncateLabel(zone.name) + (state === 'UNKNOWN' ? ' ?' : ''),
-            `${formatLimit(limits.lowerFt, limits.lowerRef)}–${formatLimit(limits.upperFt, limits.upperRef)}`.replaceAll(
-              ` ${altitudeUnit}`,
-              '',
-            ),
+            formatLimits(limits).replaceAll(` ${altitudeUnit}`, ''),
             // A NOTAM's period can last for months.
             ...(period && period.toMs - period.fromMs <= DAY_MS
               ? [formatUtcRange(period.fromMs, period.toMs)]

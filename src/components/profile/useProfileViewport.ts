@@ -27,7 +27,7 @@ function clampStart(startFraction: number, zoom: number): number {
   return clamp(startFraction, 0, 1 - 1 / zoom);
 }
 
-/** Changes the zoom and keeps the place at `focusFraction` of the plot's width still. */
+/** Changes the zoom and keeps the position at `focusFraction` of the plot's width still. */
 function applyZoom(
   {
     liveZoom,

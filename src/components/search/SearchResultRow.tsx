@@ -13,7 +13,7 @@ import {SearchItemSymbol} from './SearchItemSymbol';
 
 function useItemDetails(item: SearchItem): string {
   const {t} = useTranslation('search');
-  const {formatLimit} = useFormatters();
+  const {formatLimits} = useFormatters();
   return match(item)
     .with({kind: 'aerodrome'}, ({aerodrome}) => [
       t(`aerodromeKind.${aerodrome.kind}`),
@@ -28,7 +28,7 @@ function useItemDetails(item: SearchItem): string {
       zone.type === 'OTHER'
         ? (zone.sourceTypeName ?? t('otherZone'))
         : zone.type,
-      `${formatLimit(zone.lowerFt, zone.lowerRef)} – ${formatLimit(zone.upperFt, zone.upperRef)}`,
+      formatLimits(zone),
     ])
     .exhaustive()
     .filter(Boolean)

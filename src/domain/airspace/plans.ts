@@ -1,3 +1,4 @@
+import {groupBy} from '@/domain/collections/groupBy';
 import {DAY_MS, HOUR_MS} from '@/domain/time';
 import type {Activation, PlanType, UsePlan, Zone} from '@/generated';
 
@@ -51,19 +52,12 @@ function parsePlan(usePlan: UsePlan): Plan {
       toMs: Date.parse(activation.toUtc),
     }))
     .sort((first, second) => first.fromMs - second.fromMs);
-  const reservationsByZoneId = new Map<string, Reservation[]>();
-  for (const reservation of reservations) {
-    reservationsByZoneId.set(reservation.zoneId, [
-      ...(reservationsByZoneId.get(reservation.zoneId) ?? []),
-      reservation,
-    ]);
-  }
   return {
     fromMs: Date.parse(usePlan.validFromUtc),
     toMs: Date.parse(usePlan.validToUtc),
     isUpdate: usePlan.planType === 'UUP',
     updatedMs: Date.parse(usePlan.updatedUtc),
-    reservationsByZoneId,
+    reservationsByZoneId: groupBy(reservations, ({zoneId}) => zoneId),
     zones: usePlan.zones,
   };
 }

@@ -24,6 +24,14 @@ export type VerticalPosition = {
 
 /** Above it lies controlled airspace, which the zone data does not describe. */
 export const FL095_FT = 9500;
+/** FL999, which sources use for a limit that does not exist. */
+export const UNLIMITED_FT = 99_900;
+export const ALL_LEVELS: VerticalLimits = {
+  lowerFt: 0,
+  lowerRef: 'AGL',
+  upperFt: UNLIMITED_FT,
+  upperRef: 'FL',
+};
 
 const CAUTION_MARGIN_FT = 300;
 /** A low QNH lowers a flight level: FL095 is about 8,660 ft on QNH 983. */

@@ -1,6 +1,7 @@
 import {XMLBuilder} from 'fast-xml-parser';
 
 import {getRouteTitle, type Route, type RoutePoint} from '@/domain/route/route';
+import {foldText} from '@/domain/text';
 
 export type ExportFormat = 'GPX' | 'FPL';
 
@@ -31,11 +32,8 @@ function buildXml(document: object): string {
 /** Upper-case ASCII words, which file names and Garmin's name field allow. */
 function toAsciiWords(text: string): string[] {
   return (
-    text
+    foldText(text)
       .toUpperCase()
-      .replace(/Ł/g, 'L')
-      .normalize('NFD')
-      .replace(/[\u0300-\u036f]/g, '')
       .match(/[A-Z0-9]+/g) ?? ['ROUTE']
   );
 }

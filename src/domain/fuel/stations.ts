@@ -1,4 +1,5 @@
-import {getDistanceNm, getDistanceToLegNm, type Position} from '@/domain/geo';
+import {getDistanceNm, type Position} from '@/domain/geo';
+import {findNearestLeg} from '@/domain/route/proximity';
 import type {Aerodrome, FuelPoint, FuelSource, FuelType} from '@/generated';
 
 /** `null` matches every value. */
@@ -28,20 +29,9 @@ function getDistanceToPathNm(
   position: Position,
   path: readonly Position[],
 ): number | null {
-  const [start, ...legEnds] = path;
-  if (start === undefined) {
-    return null;
-  }
-  let legStart = start;
-  let minimumNm = getDistanceNm(position, start);
-  for (const legEnd of legEnds) {
-    minimumNm = Math.min(
-      minimumNm,
-      getDistanceToLegNm(position, legStart, legEnd),
-    );
-    legStart = legEnd;
-  }
-  return minimumNm;
+  return path.length === 1
+    ? getDistanceNm(position, path[0])
+    : (findNearestLeg(position, path)?.distanceNm ?? null);
 }
 
 function compareStations(first: FuelStation, second: FuelStation): number {

@@ -70,3 +70,8 @@ export function calculateTotals(legs: readonly Leg[]): RouteTotals {
     timeMin: legs.reduce((sum, leg) => sum + leg.timeMin, 0),
   };
 }
+
+/** Such as "EPKA → EPNT". */
+export function getLegTitle({from, to}: Leg): string {
+  return `${from.label} → ${to.label}`;
+}

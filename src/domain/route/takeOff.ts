@@ -1,4 +1,9 @@
-import {MINUTE_MS, convertLocalClockToMs, getLocalClock} from '@/domain/time';
+import {
+  convertLocalClockToMs,
+  getLocalClock,
+  getLocalNoonMs,
+  MINUTE_MS,
+} from '@/domain/time';
 
 const SELECTABLE_DAY_COUNT = 7;
 const SUGGESTION_STEP_MS = 30 * MINUTE_MS;
@@ -30,13 +35,6 @@ export function suggestTakeOffMs({kind, timeMs}: TakeOff): number {
   return kind === 'planned'
     ? timeMs
     : (Math.floor(timeMs / SUGGESTION_STEP_MS) + 1) * SUGGESTION_STEP_MS;
-}
-
-/** Noon identifies a local day, because no clock change affects it. */
-export function getLocalNoonMs(timeMs: number, dayOffset = 0): number {
-  return convertLocalClockToMs(
-    getLocalClock(timeMs).startOf('day').add(dayOffset, 'day').hour(12),
-  );
 }
 
 export function listTakeOffDays(nowMs: number): number[] {

@@ -11,7 +11,7 @@ export const GRADIENT_FT_PER_NM = 300;
 
 /**
  * The climbs and descents, in NM from take-off. The elevations are those of
- * the take-off and landing places.
+ * the take-off and landing sites.
  */
 export function getTransitionBands(
   legs: readonly Leg[],

@@ -1,3 +1,4 @@
+import {compareCodes} from '@/domain/text';
 import type {Aerodrome, NavPoint, Zone} from '@/generated';
 
 import {
@@ -42,9 +43,7 @@ function getSortKey(item: SearchItem): string {
 function sortItems(items: SearchItem[]): SearchItem[] {
   return items
     .map(item => ({item, sortKey: getSortKey(item)}))
-    .sort((a, b) =>
-      a.sortKey < b.sortKey ? -1 : Number(a.sortKey > b.sortKey),
-    )
+    .sort((first, second) => compareCodes(first.sortKey, second.sortKey))
     .map(({item}) => item);
 }
 

@@ -1,13 +1,8 @@
-/**
- * Splits `text` into lower-case words without diacritics or leading zeros.
- * Unicode normalisation does not decompose "ł", so it is replaced separately.
- */
+import {foldText} from '@/domain/text';
+
+/** Splits `text` into lower-case words without diacritics or leading zeros. */
 export function normalizeWords(text: string): string[] {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/ł/g, 'l')
+  return foldText(text)
     .replace(/(^|\D)0+/g, '$1')
     .split(/[^a-z0-9\u00df-\u052f]+/)
     .filter(word => word !== '');

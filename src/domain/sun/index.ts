@@ -1,7 +1,7 @@
 import {getTimes} from 'suncalc';
 
 import type {Position} from '@/domain/geo';
-import {convertLocalClockToMs, getLocalClock} from '@/domain/time';
+import {getLocalNoonMs} from '@/domain/time';
 
 export interface SunTimes {
   sunriseMs: number;
@@ -13,10 +13,11 @@ export function getSunTimes(
   {lat, lon}: Position,
   timeMs: number,
 ): SunTimes | null {
-  const localNoonMs = convertLocalClockToMs(
-    getLocalClock(timeMs).startOf('day').hour(12),
+  const {sunrise, sunset} = getTimes(
+    new Date(getLocalNoonMs(timeMs)),
+    lat,
+    lon,
   );
-  const {sunrise, sunset} = getTimes(new Date(localNoonMs), lat, lon);
   return sunrise && sunset
     ? {sunriseMs: sunrise.getTime(), sunsetMs: sunset.getTime()}
     : null;

@@ -38,3 +38,10 @@ export function convertLocalClockToMs(localClock: Dayjs): number {
   const clockMs = localClock.valueOf();
   return clockMs - getLocalOffsetMs(clockMs - HOUR_MS);
 }
+
+/** Noon identifies a local day, because no clock change affects it. */
+export function getLocalNoonMs(timeMs: number, dayOffset = 0): number {
+  return convertLocalClockToMs(
+    getLocalClock(timeMs).startOf('day').add(dayOffset, 'day').hour(12),
+  );
+}

@@ -1,5 +1,6 @@
 import {getDistanceNm} from '@/domain/geo';
 import type {Position} from '@/domain/geo';
+import {compareCodes} from '@/domain/text';
 import {MINUTE_MS} from '@/domain/time';
 import type {Aerodrome, WeatherReport} from '@/generated';
 
@@ -64,8 +65,8 @@ export function buildStations(
     }
     stationsByIcao.set(icao, station);
   }
-  return Array.from(stationsByIcao.values()).sort((a, b) =>
-    a.icao < b.icao ? -1 : 1,
+  return Array.from(stationsByIcao.values()).sort((first, second) =>
+    compareCodes(first.icao, second.icao),
   );
 }
 

@@ -4,7 +4,7 @@ import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
-import {useAerodromes} from '@/api/useAerodromes';
+import {useAerodrome} from '@/api/useAerodromes';
 import {Card} from '@/components/Card';
 import {Chip} from '@/components/Chip';
 import {ChipField} from '@/components/reports/ChipField';
@@ -26,9 +26,7 @@ export default function ErrorReportScreen({
 }: ScreenProps<'ErrorReport'>): ReactElement {
   const {t} = useTranslation('reports');
   const {aerodromeId} = route.params;
-  const aerodrome = useAerodromes().data?.aerodromes.find(
-    ({id}) => id === aerodromeId,
-  );
+  const aerodrome = useAerodrome(aerodromeId);
   const submission = useSubmission();
   const {control, formState, handleSubmit} = useForm({
     resolver: zodResolver(formSchema),

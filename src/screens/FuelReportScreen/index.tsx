@@ -4,7 +4,7 @@ import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
-import {useAerodromes} from '@/api/useAerodromes';
+import {useAerodrome} from '@/api/useAerodromes';
 import {AerodromePicker} from '@/components/AerodromePicker';
 import {Chip} from '@/components/Chip';
 import {ChipField} from '@/components/reports/ChipField';
@@ -36,9 +36,7 @@ export default function FuelReportScreen({
   });
   const {field: aerodromeField} = useController({control, name: 'aerodromeId'});
   const {field: fuelsField} = useController({control, name: 'fuels'});
-  const aerodrome = useAerodromes().data?.aerodromes.find(
-    ({id}) => id === aerodromeField.value,
-  );
+  const aerodrome = useAerodrome(aerodromeField.value);
 
   function toggleFuel(fuel: FuelType): void {
     const fuels = fuelsField.value;

@@ -1,6 +1,7 @@
 import {Group, Path} from '@shopify/react-native-skia';
 import {memo, type ReactElement} from 'react';
 
+import {groupBy} from '@/domain/collections/groupBy';
 import {getZoneOutline, isZoneInUse, type ZoneShape} from '@/domain/profile';
 import type {ThemeColors} from '@/theme';
 
@@ -35,22 +36,15 @@ export const ZoneLayer = memo(function ZoneLayerContent({
 }): ReactElement {
   const getRank = (zone: ZoneShape): number =>
     Number(isZoneInUse(zone)) + Number(zone.isConflict);
-  const groups = new Map<string, {style: ZoneStyle; shapes: ZoneShape[]}>();
-  for (const shape of [...zones].sort(
-    (first, second) => getRank(first) - getRank(second),
-  )) {
-    const key = `${shape.zone.type} ${shape.state} ${shape.isConflict}`;
-    const group = groups.get(key) ?? {
-      style: getShapeStyle(shape, colors),
-      shapes: [],
-    };
-    group.shapes.push(shape);
-    groups.set(key, group);
-  }
+  const groups = groupBy(
+    [...zones].sort((first, second) => getRank(first) - getRank(second)),
+    ({zone, state, isConflict}) => `${zone.type} ${state} ${isConflict}`,
+  );
 
   return (
     <>
-      {[...groups].map(([key, {style, shapes}]) => {
+      {[...groups].map(([key, shapes]) => {
+        const style = getShapeStyle(shapes[0], colors);
         const path = toPathData(shapes.map(getZoneOutline), true);
         return (
           <Group key={key}>

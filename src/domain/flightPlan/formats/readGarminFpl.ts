@@ -1,3 +1,5 @@
+import {groupBy} from '@/domain/collections/groupBy';
+
 import {createDecimalPoint, parseDecimal} from '../fileValues';
 import {ImportError, type FilePoint, type FileRoute} from '../flightPlan';
 import {findAll, getText, type XmlElement} from '../xml';
@@ -9,25 +11,13 @@ function getWaypointKey(element: XmlElement, prefix: '' | 'waypoint-'): string {
     .join('|');
 }
 
-function groupByKey(
-  elements: XmlElement[],
-  prefix: '' | 'waypoint-',
-): Map<string, XmlElement[]> {
-  const groups = new Map<string, XmlElement[]>();
-  for (const element of elements) {
-    const key = getWaypointKey(element, prefix);
-    const group = groups.get(key) ?? [];
-    group.push(element);
-    groups.set(key, group);
-  }
-  return groups;
-}
-
 function readPoints(
   routePoints: XmlElement[],
   entriesByKey: Map<string, XmlElement[]>,
 ): FilePoint[] {
-  const referencesByKey = groupByKey(routePoints, 'waypoint-');
+  const referencesByKey = groupBy(routePoints, routePoint =>
+    getWaypointKey(routePoint, 'waypoint-'),
+  );
 
   return routePoints.map((routePoint, index) => {
     const key = getWaypointKey(routePoint, 'waypoint-');
@@ -64,9 +54,9 @@ function readPoints(
 }
 
 export function readGarminFpl(root: XmlElement): FileRoute[] {
-  const entriesByKey = groupByKey(
+  const entriesByKey = groupBy(
     findAll(root, 'waypoint-table', 'waypoint'),
-    '',
+    entry => getWaypointKey(entry, ''),
   );
   const cruiseAltitudeFt = parseDecimal(
     getText(root, 'flight-data', 'altitude-ft'),

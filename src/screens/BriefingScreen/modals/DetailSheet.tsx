@@ -4,6 +4,7 @@ import {BadgeRow} from '@/components/airspace/BadgeRow';
 import {DataFooter} from '@/components/DataFooter';
 import {ListRow} from '@/components/ListRow';
 import {Text} from '@/components/Text';
+import {getLegTitle} from '@/domain/route/legs';
 import {BottomSheet} from '@/modals/BottomSheet';
 
 import type {Briefing} from '../hooks/useBriefing';
@@ -42,7 +43,7 @@ function listTerrainRows(
     const {leg, msaFt} = legAnalysis;
     const badge = badges.getTerrainBadge({...analysis, legs: [legAnalysis]});
     return {
-      title: `${leg.index + 1}. ${leg.from.label} → ${leg.to.label}`,
+      title: `${leg.index + 1}. ${getLegTitle(leg)}`,
       subtitle: `${formatters.formatAltitude(leg.altitudeFt)} · ${msaFt === null ? t('terrain.noMsa') : `MSA ${formatters.formatAltitude(msaFt)}`}`,
       trailing: (
         <BadgeRow
@@ -90,7 +91,7 @@ function listFrequencyRows(
 ): DetailRow[] {
   return frequencies.map(({owner, label, mhz, distanceNm}) => ({
     title: owner,
-    subtitle: `${label} · ${distanceNm === 0 ? t('frequencies.atTakeOff') : t('frequencies.after', {distance: formatters.formatDistance(distanceNm, 0)})}`,
+    subtitle: `${label} · ${Math.round(distanceNm) === 0 ? t('frequencies.atTakeOff') : t('frequencies.after', {distance: formatters.formatDistance(distanceNm, 0)})}`,
     trailing: renderValue(mhz),
   }));
 }

@@ -3,6 +3,7 @@ import {
   getNotamTitle,
 } from '@/components/notam/describeNotam';
 import {getLocalizedNotam} from '@/domain/notam/notamList';
+import {getLegTitle} from '@/domain/route/legs';
 import {getRouteTitle} from '@/domain/route/route';
 import {getUtcClock} from '@/domain/time';
 
@@ -55,7 +56,7 @@ function listNavigationLog(
 ): string[] {
   return analysis.legs.map(({leg, msaFt}) =>
     [
-      `${leg.index + 1}. ${leg.from.label} → ${leg.to.label}`,
+      `${leg.index + 1}. ${getLegTitle(leg)}`,
       formatters.formatCourse(leg.courseMagDeg),
       formatters.formatDistance(leg.distanceNm),
       formatters.formatAltitude(leg.altitudeFt),

@@ -1,13 +1,12 @@
 import {useAtomValue} from 'jotai';
-import {useEffect, useMemo, useState} from 'react';
+import {useMemo} from 'react';
 
 import {useAerodromes} from '@/api/useAerodromes';
 import {useFuelPoints} from '@/api/useFuelPoints';
 import type {Resource} from '@/api/useResource';
 import {activeRouteAtom} from '@/atoms/route';
 import {listFuelStations, type FuelStation} from '@/domain/fuel/stations';
-import type {Position} from '@/domain/geo';
-import {usePlatformServices} from '@/platform/PlatformServicesContext';
+import {useCurrentPosition} from '@/hooks/useCurrentPosition';
 
 export type StationOrder = 'route' | 'position' | 'name';
 
@@ -16,15 +15,10 @@ export function useFuelStations(): {
   resource: Resource<FuelStation[]>;
   order: StationOrder;
 } {
-  const {location} = usePlatformServices();
   const fuel = useFuelPoints();
   const aerodromes = useAerodromes();
   const routePoints = useAtomValue(activeRouteAtom).points;
-  const [position, setPosition] = useState<Position | null>(null);
-
-  useEffect(() => {
-    void location.getCurrentFix().then(setPosition);
-  }, [location]);
+  const position = useCurrentPosition(routePoints.length === 0);
 
   const stations = useMemo(() => {
     const path =

@@ -14,7 +14,7 @@ interface PlanDescriptions {
 
 export function usePlanDescriptions(): PlanDescriptions {
   const {t} = useTranslation('map');
-  const {formatUtcDate, formatUtcRange, formatUtcTime} = useFormatters();
+  const {formatUtcRange, formatUtcTimestamp} = useFormatters();
   const nowMs = useNow();
   const {asOfMs, failure} = useUsePlans();
   // Only a successful request shows that a missing plan is unpublished.
@@ -33,9 +33,7 @@ export function usePlanDescriptions(): PlanDescriptions {
     },
     getDetails: ({plan, isSuperseded, fromMs, toMs}) => {
       const validity = [fromMs, toMs]
-        .map(
-          timeMs => `${formatUtcDate(timeMs, nowMs)} ${formatUtcTime(timeMs)}`,
-        )
+        .map(timeMs => formatUtcTimestamp(timeMs, nowMs))
         .join(' – ');
       if (plan === null) {
         return `${validity} · ${missingPlanText}`;

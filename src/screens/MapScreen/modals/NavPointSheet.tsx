@@ -7,6 +7,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {formatCoordinates} from '@/domain/coordinates/formatCoordinates';
+import {getLegTitle} from '@/domain/route/legs';
 import {createNavPoint} from '@/domain/route/routePoint';
 import type {NavPoint} from '@/generated';
 import {ActionSheet, type SheetAction} from '@/modals/ActionSheet';
@@ -44,7 +45,7 @@ export function NavPointSheet({
   if (leg) {
     actions.push({
       label: t('actions.insertIntoLeg'),
-      description: `${leg.from.label} → ${leg.to.label}`,
+      description: getLegTitle(leg),
       icon: GitCommitHorizontal,
       onPress: () => editing.insertPoint(point, leg.index),
     });

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {match} from 'ts-pattern';
 
-import {RouteNameForm} from '@/components/RouteNameForm';
+import {NameForm} from '@/components/NameForm';
 import {formatCoordinates} from '@/domain/coordinates/formatCoordinates';
 import {useUserPoints} from '@/hooks/useUserPoints';
 import {BottomSheet} from '@/modals/BottomSheet';
@@ -42,7 +42,7 @@ export function OpenSheet(props: Props): ReactElement | null {
         title={t('userPoint.saveTitle')}
         subtitle={formatCoordinates(position)}
         onClose={closeSheet}>
-        <RouteNameForm
+        <NameForm
           label={t('userPoint.name')}
           initialName=""
           onSave={name => {
@@ -59,7 +59,7 @@ export function OpenSheet(props: Props): ReactElement | null {
         title={t('userPoint.renameTitle')}
         subtitle={formatCoordinates(navPoint)}
         onClose={closeSheet}>
-        <RouteNameForm
+        <NameForm
           label={t('userPoint.name')}
           initialName={navPoint.name}
           onSave={name => {

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {OutboxItem, RefusedItem} from '@/api/outbox/outboxItem';
-import {useAerodromes} from '@/api/useAerodromes';
+import {useAerodrome} from '@/api/useAerodromes';
 import {Badge} from '@/components/Badge';
 import {Card} from '@/components/Card';
 import {IconButton} from '@/components/IconButton';
@@ -24,8 +24,8 @@ export function OutboxItemCard({
   const {formatUtcDateTime} = useFormatters();
   const nowMs = useNow();
   const {kind, body} = item.submission;
-  const aerodrome = useAerodromes().data?.aerodromes.find(
-    ({id}) => 'aerodromeId' in body && id === body.aerodromeId,
+  const aerodrome = useAerodrome(
+    'aerodromeId' in body ? body.aerodromeId : null,
   );
   const details = [
     formatUtcDateTime(item.createdAtMs, nowMs),

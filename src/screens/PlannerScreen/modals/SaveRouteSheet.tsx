@@ -8,7 +8,7 @@ import {
   saveRouteAtom,
   savedActiveRouteAtom,
 } from '@/atoms/savedRoutes';
-import {RouteNameForm} from '@/components/RouteNameForm';
+import {NameForm} from '@/components/NameForm';
 import {getRouteTitle} from '@/domain/route/route';
 import {BottomSheet} from '@/modals/BottomSheet';
 import {showToast} from '@/utils/showToast';
@@ -37,7 +37,7 @@ export function SaveRouteSheet({onClose}: {onClose: () => void}): ReactElement {
 
   return (
     <BottomSheet isVisible title={t('save.title')} onClose={onClose}>
-      <RouteNameForm
+      <NameForm
         initialName={savedRoute?.name ?? (route.name || getRouteTitle(route))}
         hint={
           savedRoute ? t('save.replaces', {name: savedRoute.name}) : undefined

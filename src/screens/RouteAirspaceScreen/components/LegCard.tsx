@@ -7,6 +7,7 @@ import {CrossingRow} from '@/components/airspace/CrossingRow';
 import {useAnalysisBadges} from '@/components/airspace/useAnalysisBadges';
 import {Card} from '@/components/Card';
 import {Text} from '@/components/Text';
+import {getLegTitle} from '@/domain/route/legs';
 import {
   type Crossing,
   getCrossingKey,
@@ -25,7 +26,7 @@ export function LegCard({analysis}: {analysis: LegAnalysis}): ReactElement {
   const showOnMap = useShowOnMap();
   const {leg, msaFt, leavesFir, fisCrossings} = analysis;
   const {relevant, collapsed} = groupCrossings(analysis.crossings);
-  const title = `${leg.from.label} → ${leg.to.label}`;
+  const title = getLegTitle(leg);
   const figures = [
     formatDistance(leg.distanceNm),
     formatUtcRange(leg.startMs, leg.endMs),

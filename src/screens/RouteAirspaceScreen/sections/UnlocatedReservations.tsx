@@ -6,17 +6,10 @@ import {Card} from '@/components/Card';
 import {ListRow} from '@/components/ListRow';
 import {Text} from '@/components/Text';
 import {
+  ALL_LEVELS,
   getReservationLimits,
   type Reservation,
-  type VerticalLimits,
 } from '@/domain/airspace';
-
-const ALL_LEVELS: VerticalLimits = {
-  lowerFt: 0,
-  lowerRef: 'AGL',
-  upperFt: 99_900,
-  upperRef: 'FL',
-};
 
 /** Reservations that the use plan publishes without geometry. */
 export function UnlocatedReservations({

@@ -11,7 +11,7 @@ import {
   duplicateRouteAtom,
   saveRouteAtom,
 } from '@/atoms/savedRoutes';
-import {RouteNameForm} from '@/components/RouteNameForm';
+import {NameForm} from '@/components/NameForm';
 import type {Route} from '@/domain/route/route';
 import {ActionSheet} from '@/modals/ActionSheet';
 import {BottomSheet} from '@/modals/BottomSheet';
@@ -70,7 +70,7 @@ export function SavedRouteSheets({
         isVisible={sheetName === 'rename'}
         title={t('saved.renameTitle')}
         onClose={closeSheet}>
-        <RouteNameForm
+        <NameForm
           initialName={route.name}
           onSave={name => {
             saveRoute({...route, name});

@@ -1,14 +1,14 @@
 import {useAtomValue} from 'jotai';
-import {useEffect, useMemo, useState} from 'react';
+import {useMemo} from 'react';
 
 import {mapCameraAtom} from '@/atoms/mapCamera';
-import {getBoundingBoxCenter, type Position} from '@/domain/geo';
+import {getBoundingBoxCenter} from '@/domain/geo';
 import {POLAND_BOUNDS} from '@/domain/mapOverlays';
 import type {TimeWindow} from '@/domain/time';
 import {findRouteStations} from '@/domain/weather/routeStations';
 import {findNearestStations, type Station} from '@/domain/weather/stations';
 import {useActiveRoute} from '@/hooks/useActiveRoute';
-import {usePlatformServices} from '@/platform/PlatformServicesContext';
+import {useCurrentPosition} from '@/hooks/useCurrentPosition';
 
 const NEAREST_STATION_COUNT = 3;
 
@@ -20,16 +20,9 @@ interface FeaturedStations {
 /** The route's stations, else those nearest to the pilot, else those nearest to the centre of the map. */
 export function useFeaturedStations(stations: Station[]): FeaturedStations {
   const {legs} = useActiveRoute();
-  const {location} = usePlatformServices();
-  const mapCenter = useAtomValue(mapCameraAtom)?.center;
-  const [pilotPosition, setPilotPosition] = useState<Position | null>(null);
-  const hasRoute = legs.length > 0;
 
-  useEffect(() => {
-    if (!hasRoute) {
-      void location.getCurrentFix().then(setPilotPosition);
-    }
-  }, [hasRoute, location]);
+  const mapCenter = useAtomValue(mapCameraAtom)?.center;
+  const pilotPosition = useCurrentPosition(legs.length === 0);
 
   return useMemo(() => {
     if (legs.length > 0) {

@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import type {Resource} from '@/api/useResource';
 import {Badge} from '@/components/Badge';
 import {DataFooter} from '@/components/DataFooter';
+import {NotCheckedMessage} from '@/components/NotCheckedMessage';
 import {ResourceView} from '@/components/ResourceView';
 import {Skeleton} from '@/components/Skeleton';
 import {Text} from '@/components/Text';
@@ -13,7 +14,6 @@ import {getChartUsePeriod} from '@/domain/weather/freshness';
 import type {SigwxResponse} from '@/generated';
 import {useNow} from '@/hooks/useNow';
 
-import {NoReports} from '../components/NoReports';
 import {ZoomableImage} from '../components/ZoomableImage';
 
 interface ChartSectionProps {
@@ -32,7 +32,7 @@ export function ChartSection({
   function renderChart({chart}: SigwxResponse): ReactNode {
     if (chart === null) {
       return (
-        <NoReports
+        <NotCheckedMessage
           title={t('chart.notChecked')}
           message={t('chart.emptyMessage')}
           onRetry={resource.refetch}
@@ -41,7 +41,7 @@ export function ChartSection({
     }
     if (image.data === undefined) {
       return image.isError ? (
-        <NoReports
+        <NotCheckedMessage
           title={t('chart.notChecked')}
           message={t('chart.imageFailed')}
           onRetry={image.refetch}

@@ -6,12 +6,12 @@ import type {Resource} from '@/api/useResource';
 import {Chip} from '@/components/Chip';
 import {ChipRow} from '@/components/ChipRow';
 import {DataFooter} from '@/components/DataFooter';
+import {NotCheckedMessage} from '@/components/NotCheckedMessage';
 import {ResourceView} from '@/components/ResourceView';
 import {ScrollContent} from '@/components/ScrollContent';
 import type {GametsResponse} from '@/generated';
 
 import {GametCard} from '../components/GametCard';
-import {NoReports} from '../components/NoReports';
 
 export function GametSection({
   resource,
@@ -25,7 +25,7 @@ export function GametSection({
     <ResourceView resource={resource} notCheckedTitle={t('gamet.notChecked')}>
       {({gamets}) =>
         gamets.length === 0 ? (
-          <NoReports
+          <NotCheckedMessage
             title={t('gamet.notChecked')}
             message={t('gamet.emptyMessage')}
             onRetry={resource.refetch}

@@ -3,6 +3,7 @@ import type {ReactElement, ReactNode} from 'react';
 
 import type {Resource} from '@/api/useResource';
 import {DataFooter} from '@/components/DataFooter';
+import {NotCheckedMessage} from '@/components/NotCheckedMessage';
 import {Notice} from '@/components/Notice';
 import {ResourceView} from '@/components/ResourceView';
 import {ScrollContent} from '@/components/ScrollContent';
@@ -13,7 +14,6 @@ import {listUnexpiredSigmets} from '@/domain/weather/sigmets';
 import type {SigmetsResponse} from '@/generated';
 import {useNow} from '@/hooks/useNow';
 
-import {NoReports} from '../components/NoReports';
 import {SigmetCard} from '../components/SigmetCard';
 
 export function SigmetSection({
@@ -33,7 +33,7 @@ export function SigmetSection({
         : formatters.formatUtcDateTime(resource.asOfMs, nowMs);
     if (sigmets.length === 0 && (!isCurrent || resource.failure)) {
       return (
-        <NoReports
+        <NotCheckedMessage
           title={t('sigmet.notChecked')}
           message={t('outdatedList', {time})}
           onRetry={resource.refetch}

@@ -2,10 +2,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Resource} from '@/api/useResource';
+import {NotCheckedMessage} from '@/components/NotCheckedMessage';
 import {ResourceView} from '@/components/ResourceView';
 import type {StationList} from '@/hooks/useStations';
 
-import {NoReports} from '../components/NoReports';
 import {StationBrowser} from '../components/StationBrowser';
 
 export function StationsSection({
@@ -20,7 +20,7 @@ export function StationsSection({
       notCheckedTitle={t('stations.notChecked')}>
       {stationList =>
         stationList.stations.length === 0 ? (
-          <NoReports
+          <NotCheckedMessage
             title={t('stations.notChecked')}
             message={t('stations.emptyMessage')}
             onRetry={resource.refetch}

@@ -12,7 +12,7 @@ import {ValidatedTextField} from './ValidatedTextField';
 
 const formSchema = z.object({name: nameSchema});
 
-interface RouteNameFormProps {
+interface NameFormProps {
   initialName: string;
   /** Defaults to the label of a route's name. */
   label?: string;
@@ -21,13 +21,13 @@ interface RouteNameFormProps {
   onSaveAsCopy?: (name: string) => void;
 }
 
-export function RouteNameForm({
+export function NameForm({
   initialName,
   label,
   hint,
   onSave,
   onSaveAsCopy,
-}: RouteNameFormProps): ReactElement {
+}: NameFormProps): ReactElement {
   const {t} = useTranslation(['planner', 'common']);
   const {control, handleSubmit} = useForm({
     resolver: zodResolver(formSchema),
