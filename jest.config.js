@@ -16,12 +16,10 @@ const untranspiledPackages = [
   'uuid',
   'flatbush',
   'flatqueue',
-  'polylabel',
-  'tinyqueue',
+
   'metar-taf-parser',
   'suncalc',
   'magvar',
-  'kdbush',
 ];
 const sharedConfig = {
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],

@@ -45,7 +45,7 @@ export interface AipAerodrome {
   charts: {title: string; path: string}[];
 }
 
-export function getAerodromePart(volume: AipVolumeKind): string {
+function getAerodromePart(volume: AipVolumeKind): string {
   return volume === 'IFR' ? 'AD 2' : 'AD 4';
 }
 

@@ -25,7 +25,7 @@ const SCENARIO_DESIGNATORS = [
   `ATZ ${SCENARIO.destination}`,
 ];
 
-function reserve(
+function createReservation(
   designator: string,
   fromMs: number,
   toMs: number,
@@ -88,8 +88,14 @@ function createScenarioReservation(
   const baseMs = floorTime(nowMs, 15 * MINUTE_MS);
   const fromMs = baseMs - HOUR_MS;
   return isAmended
-    ? reserve(SCENARIO.designator, fromMs, baseMs + 8 * HOUR_MS, 'GND', 'FL095')
-    : reserve(
+    ? createReservation(
+        SCENARIO.designator,
+        fromMs,
+        baseMs + 8 * HOUR_MS,
+        'GND',
+        'FL095',
+      )
+    : createReservation(
         SCENARIO.designator,
         fromMs,
         baseMs + 2.5 * HOUR_MS,
@@ -113,7 +119,7 @@ function createReservations(
   if (planType === 'NEXT_AUP') {
     return [
       scenario,
-      reserve(
+      createReservation(
         SCENARIO.designator,
         tomorrowMs + 9 * HOUR_MS,
         tomorrowMs + 12 * HOUR_MS,
@@ -126,7 +132,7 @@ function createReservations(
   const routine = createRoutineReservations(todayMs, 'current');
   return [
     scenario,
-    reserve(
+    createReservation(
       PLAN_ONLY_ZONE.name,
       todayMs,
       tomorrowMs,
@@ -134,7 +140,7 @@ function createReservations(
       PLAN_ONLY_ZONE.upperFt,
     ),
     // A reservation without geometry, above the levels of most VFR flights.
-    reserve('EPTR902', todayMs, tomorrowMs, 'FL145', 'FL245'),
+    createReservation('EPTR902', todayMs, tomorrowMs, 'FL145', 'FL245'),
     ...(planType === 'UUP'
       ? routine.filter((_, index) => index % 6 !== 0)
       : routine),

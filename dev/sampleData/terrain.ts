@@ -3,7 +3,7 @@ import {METERS_PER_FOOT} from '@/domain/geo';
 import {AERODROMES} from './aerodromes';
 import type {LatLon} from './shapes';
 
-export const TERRAIN_BOUNDS = {south: 48, west: 13, north: 56, east: 25};
+const TERRAIN_BOUNDS = {south: 48, west: 13, north: 56, east: 25};
 
 /** The smooth relief is computed on this many intervals per degree, then interpolated. */
 const KNOT_INTERVALS = 40;

@@ -21,7 +21,7 @@ import {
   TMA_ROWS,
 } from './zoneRows';
 
-export function parseLimit(limit: LimitText): {
+function parseLimit(limit: LimitText): {
   ft: number;
   ref: AltitudeReference;
 } {

@@ -30,7 +30,7 @@ export function runMain(
     process.exit(exitCode);
   }
 
-  function fail(error: unknown): void {
+  function handleFailure(error: unknown): void {
     if (!isExiting) {
       console.error(error instanceof SetupError ? error.message : error);
       void exitProcess(1);
@@ -42,9 +42,9 @@ export function runMain(
   }
   main({
     addCleanup: cleanup => cleanups.push(cleanup),
-    fail,
+    handleFailure,
     isExiting: () => isExiting,
-  }).then(() => exitProcess(0), fail);
+  }).then(() => exitProcess(0), handleFailure);
 }
 
 /** Keeps a command's services running until it gets a signal. */

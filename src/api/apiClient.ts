@@ -1,7 +1,7 @@
 import axios, {type AxiosInstance} from 'axios';
 import {createContext, useContext} from 'react';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 export function createApiClient(apiUrl: string): AxiosInstance {
   return axios.create({

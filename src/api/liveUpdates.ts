@@ -19,7 +19,7 @@ export function subscribeToLiveUpdates(
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
 
-  function connect(): void {
+  function openSocket(): void {
     socket = new WebSocket(`${apiUrl.replace(/^http/, 'ws')}/events`);
     socket.onopen = () => {
       if (failureCount > 0) {
@@ -35,14 +35,14 @@ export function subscribeToLiveUpdates(
     };
     socket.onclose = () => {
       retryTimer = setTimeout(
-        connect,
+        openSocket,
         Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS),
       );
       failureCount += 1;
     };
   }
 
-  connect();
+  openSocket();
   return () => {
     clearTimeout(retryTimer);
     socket.onclose = null;

@@ -7,11 +7,7 @@ import {hasCachedReply} from './replyCache';
 import {defineResource} from './resourceDefinition';
 import {useFetchResource, useResource, type Resource} from './useResource';
 
-export const AIP_RESOURCE = defineResource<AipResponse>(
-  'aip',
-  '/aip',
-  zAipResponse,
-);
+const AIP_RESOURCE = defineResource<AipResponse>('aip', '/aip', zAipResponse);
 
 export function useAip(): Resource<AipResponse> {
   return useResource(AIP_RESOURCE);

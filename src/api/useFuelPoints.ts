@@ -17,7 +17,7 @@ const BASE_RESOURCE = defineResource<FuelResponse>(
 );
 
 /** Each user has their own cache entry, because the reply holds that user's pending points. */
-export function defineFuelResource(
+function defineFuelResource(
   userId: string | null,
 ): ResourceDefinition<FuelResponse> {
   return {

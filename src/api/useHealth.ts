@@ -4,7 +4,7 @@ import {zHealthResponse} from '@/generated/zod.gen';
 import {defineResource} from './resourceDefinition';
 import {useResource, type Resource} from './useResource';
 
-export const HEALTH_RESOURCE = defineResource<HealthResponse>(
+const HEALTH_RESOURCE = defineResource<HealthResponse>(
   'health',
   '/health',
   zHealthResponse,

@@ -4,7 +4,7 @@ import {zNavPointsResponse} from '@/generated/zod.gen';
 import {defineResource} from './resourceDefinition';
 import {useResource, type Resource} from './useResource';
 
-export const NAV_POINTS_RESOURCE = defineResource<NavPointsResponse>(
+const NAV_POINTS_RESOURCE = defineResource<NavPointsResponse>(
   'navpoints',
   '/navpoints',
   zNavPointsResponse,

@@ -2,7 +2,7 @@ import {z} from 'zod';
 
 import {userStorage} from '@/utils/storage';
 
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 const QUARANTINE_PREFIX = 'quarantine/';
 
 const envelopeSchema = z.object({

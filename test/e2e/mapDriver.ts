@@ -60,11 +60,6 @@ export async function getPagePoint(
   return {x: box.x + x, y: box.y + y};
 }
 
-export async function tapMap(page: Page, position: Position): Promise<void> {
-  const {x, y} = await getPagePoint(page, position);
-  await page.mouse.click(x, y);
-}
-
 export async function doubleTapMap(
   page: Page,
   position: Position,

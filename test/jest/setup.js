@@ -1,4 +1,5 @@
-import {configure} from '@testing-library/react-native';
+import {notifyManager} from '@tanstack/react-query';
+import {act, configure} from '@testing-library/react-native';
 
 import {cacheStorage, userStorage} from '@/utils/storage';
 
@@ -17,6 +18,9 @@ jest.mock(
 
 // A screen's first render also transforms its modules, which takes seconds on a small machine.
 configure({asyncUtilTimeout: 30_000});
+
+// React Query notifies its observers from a timer, which can fire between a test's awaits.
+notifyManager.setNotifyFunction(notify => act(notify));
 
 beforeEach(() => {
   userStorage.clearAll();

@@ -25,7 +25,7 @@ function assertImportableRoute(routes: FileRoute[]): void {
   }
 }
 
-export default function inspectranslateFlightPlan(path: string): {
+export default function inspectFlightPlan(path: string): {
   routes: Pick<FileRoute, 'points' | 'legAltitudesFt'>[];
 } {
   try {

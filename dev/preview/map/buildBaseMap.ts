@@ -6,7 +6,7 @@
 import {writeFileSync} from 'node:fs';
 import path from 'node:path';
 
-import {bboxClip} from '@turf/turf';
+import {bboxClip} from '@turf/bbox-clip';
 import type {FeatureCollection, MultiLineString, MultiPolygon} from 'geojson';
 import {feature, mesh} from 'topojson-client';
 import type {GeometryCollection, Topology} from 'topojson-specification';

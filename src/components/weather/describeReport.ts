@@ -40,7 +40,7 @@ export function describeTaf(taf: Taf, locale: WeatherLocale): ForecastLine[] {
       ];
 }
 
-export function describeTafChange(
+function describeTafChange(
   {kind, probabilityPercent, period, groups}: TafChange,
   locale: WeatherLocale,
 ): ForecastLine {

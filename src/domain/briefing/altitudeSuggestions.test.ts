@@ -18,7 +18,7 @@ import {
 import {type AltitudeSuggestion, suggestAltitudes} from './altitudeSuggestions';
 import {getTerminalEnd, listConflicts} from './terminalCrossings';
 
-function suggest(options: FlightOptions): AltitudeSuggestion[] {
+function getSuggestions(options: FlightOptions): AltitudeSuggestion[] {
   const input = createFlightInput(options);
   return suggestAltitudes(input, analyzeRoute(input));
 }
@@ -28,11 +28,11 @@ function createRestriction(fields: Partial<AirspaceZone> = {}): AirspaceZone {
 }
 
 it('suggests nothing without a conflict', () => {
-  expect(suggest({})).toEqual([]);
+  expect(getSuggestions({})).toEqual([]);
 });
 
 it('climbs past the caution margin of the ceiling', () => {
-  expect(suggest({zones: [createRestriction()]})).toEqual([
+  expect(getSuggestions({zones: [createRestriction()]})).toEqual([
     {
       legIndex: 0,
       kind: 'FOUND',
@@ -46,7 +46,7 @@ it('descends when that is nearer', () => {
   const zones = [
     createRestriction({lowerFt: 2500, lowerRef: 'AMSL', upperFt: 5000}),
   ];
-  expect(suggest({zones, altitudesFt: [2600]})).toMatchObject([
+  expect(getSuggestions({zones, altitudesFt: [2600]})).toMatchObject([
     {altitudeFt: 2100},
   ]);
 });
@@ -55,13 +55,13 @@ it('does not descend under the MSA', () => {
   const zones = [
     createRestriction({lowerFt: 1700, lowerRef: 'AMSL', upperFt: 4000}),
   ];
-  expect(suggest({zones})).toMatchObject([{altitudeFt: 4400}]);
+  expect(getSuggestions({zones})).toMatchObject([{altitudeFt: 4400}]);
 });
 
 it('keeps 1,000 ft from a flight level', () => {
-  expect(suggest({zones: [createRestriction({upperRef: 'FL'})]})).toMatchObject(
-    [{altitudeFt: 4100}],
-  );
+  expect(
+    getSuggestions({zones: [createRestriction({upperRef: 'FL'})]}),
+  ).toMatchObject([{altitudeFt: 4100}]);
 });
 
 it('avoids a zone whose activity is unknown', () => {
@@ -72,26 +72,28 @@ it('avoids a zone whose activity is unknown', () => {
     lowerRef: 'AMSL',
     upperFt: 4500,
   });
-  expect(suggest({zones: [createRestriction(), dangerArea]})).toMatchObject([
-    {altitudeFt: 4900},
-  ]);
+  expect(
+    getSuggestions({zones: [createRestriction(), dangerArea]}),
+  ).toMatchObject([{altitudeFt: 4900}]);
 });
 
 it('finds none for a zone up to FL095', () => {
   expect(
-    suggest({zones: [createRestriction({upperFt: 9500, upperRef: 'FL'})]}),
+    getSuggestions({
+      zones: [createRestriction({upperFt: 9500, upperRef: 'FL'})],
+    }),
   ).toEqual([{legIndex: 0, kind: 'NONE'}]);
 });
 
 it('finds none for a zone that the climb cannot clear', () => {
   expect(
-    suggest({zones: [createRestriction({geometry: createStrip(4, 8)})]}),
+    getSuggestions({zones: [createRestriction({geometry: createStrip(4, 8)})]}),
   ).toEqual([{legIndex: 0, kind: 'NONE'}]);
 });
 
 it('suggests no altitude without terrain', () => {
   expect(
-    suggest({zones: [createRestriction()], terrain: EMPTY_TERRAIN}),
+    getSuggestions({zones: [createRestriction()], terrain: EMPTY_TERRAIN}),
   ).toEqual([{legIndex: 0, kind: 'NO_MSA'}]);
 });
 
@@ -100,16 +102,16 @@ it('ignores the zones around take-off and landing', () => {
     createRestriction({id: 'departure', geometry: createStrip(-3, 3)}),
     createRestriction({id: 'destination', geometry: createStrip(47, 53)}),
   ];
-  expect(suggest({zones})).toEqual([]);
-  expect(suggest({zones: [...zones, createRestriction()]})).toMatchObject([
-    {altitudeFt: 3400},
-  ]);
+  expect(getSuggestions({zones})).toEqual([]);
+  expect(
+    getSuggestions({zones: [...zones, createRestriction()]}),
+  ).toMatchObject([{altitudeFt: 3400}]);
 });
 
 it('suggests one altitude for all legs when a zone surrounds a route point', () => {
   const positions = [0, 25, 50].map(getNorthOfOrigin);
   expect(
-    suggest({
+    getSuggestions({
       zones: [createRestriction()],
       positions,
       altitudesFt: [2000, 2000],
@@ -188,7 +190,7 @@ describe('on random routes', () => {
       fc.property(flights, ({terrainIndex, ...flight}) => {
         const options = {...flight, terrain: terrains[terrainIndex]};
         const before = analyzeFlight(options);
-        for (const suggestion of suggest(options)) {
+        for (const suggestion of getSuggestions(options)) {
           if (suggestion.kind !== 'FOUND') {
             continue;
           }

@@ -10,7 +10,7 @@ import {MINUTE_MS} from '@/domain/time';
 
 export type TimeSlot = AirspaceResult & {takeOffMs: number};
 
-export const SLOT_LENGTH_MS = 30 * MINUTE_MS;
+const SLOT_LENGTH_MS = 30 * MINUTE_MS;
 
 /** `nowMs` and each later half hour, as far as the plans cover the whole flight. */
 export function listSlotTimesMs(

@@ -5,7 +5,7 @@ import {
   isInGeometry,
 } from '@/domain/geo';
 
-export const COVERAGE_MARGIN_NM = 100;
+const COVERAGE_MARGIN_NM = 100;
 
 /** The border to about 15 NM, so that the check needs no downloaded data. */
 const POLAND_OUTLINE: AreaGeometry = {

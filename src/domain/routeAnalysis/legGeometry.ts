@@ -36,10 +36,7 @@ export type LegGeometryFinder = (
 
 const FIR_TOLERANCE_NM = 0.1;
 
-export function findLegAirspace(
-  index: ZoneIndex,
-  {from, to}: LegEnds,
-): LegAirspace {
+function findLegAirspace(index: ZoneIndex, {from, to}: LegEnds): LegAirspace {
   const crossings = findZoneCrossings(index, from, to);
   const insideFirNm = mergeRanges(
     crossings.filter(({zone}) => zone.type === 'FIR'),

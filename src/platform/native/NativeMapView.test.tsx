@@ -83,7 +83,7 @@ function createMap(props: Partial<MapViewProps>) {
 }
 
 /** Calls the prop that the library would call, without bubbling to the adapter's own props. */
-function emit(
+function emitEvent(
   testID: string,
   propName: string,
   ...values: unknown[]
@@ -200,11 +200,11 @@ it('reports a press and a drop of a marker by its key', async () => {
     onPress: jest.fn(),
   };
   render(createMap({layers: [createLayer({markers: [MARKER]})], ...handlers}));
-  await emit('marker', 'onPress');
-  await emit('map', 'onPress', {
+  await emitEvent('marker', 'onPress');
+  await emitEvent('map', 'onPress', {
     nativeEvent: {...PRESS_EVENT.nativeEvent, action: 'marker-press'},
   });
-  await emit('marker', 'onDragEnd', {
+  await emitEvent('marker', 'onDragEnd', {
     nativeEvent: {coordinate: {latitude: 51, longitude: 19}},
   });
   advanceTimers(1000);
@@ -221,7 +221,7 @@ it('applies a camera that was requested before the map was ready', async () => {
   render(createMap({ref}));
   ref.current!.moveCamera({...CAMERA, headingDeg: 90}, 300);
   expect(mockMap.animateCamera).not.toHaveBeenCalled();
-  await emit('map', 'onMapReady');
+  await emitEvent('map', 'onMapReady');
   expect(mockMap.setCamera).toHaveBeenCalledWith({
     ...NATIVE_CAMERA,
     heading: 90,
@@ -236,8 +236,8 @@ it('reports the camera when a movement ends', async () => {
     heading: 45,
   });
   render(createMap({onCameraIdle}));
-  await emit('map', 'onMapReady');
-  await emit('map', 'onRegionChangeComplete');
+  await emitEvent('map', 'onMapReady');
+  await emitEvent('map', 'onRegionChangeComplete');
   expect(onCameraIdle).toHaveBeenCalledWith({
     center: POSITION,
     zoom: 7.5,
@@ -248,9 +248,9 @@ it('reports the camera when a movement ends', async () => {
 it('reports a gesture as a user pan, but not an animation', async () => {
   const onUserPan = jest.fn();
   render(createMap({onUserPan}));
-  await emit('map', 'onRegionChangeStart', {}, {isGesture: false});
+  await emitEvent('map', 'onRegionChangeStart', {}, {isGesture: false});
   expect(onUserPan).not.toHaveBeenCalled();
-  await emit('map', 'onRegionChangeStart', {}, {isGesture: true});
+  await emitEvent('map', 'onRegionChangeStart', {}, {isGesture: true});
   expect(onUserPan).toHaveBeenCalledTimes(1);
 });
 
@@ -270,26 +270,26 @@ describe('on iOS', () => {
   });
 
   it('reads two close presses as one double press', async () => {
-    await emit('map', 'onPress', PRESS_EVENT);
+    await emitEvent('map', 'onPress', PRESS_EVENT);
     advanceTimers(150);
-    await emit('map', 'onPress', PRESS_EVENT);
+    await emitEvent('map', 'onPress', PRESS_EVENT);
     advanceTimers(1000);
     expect(handlers.onDoublePress.mock.calls).toEqual([[POSITION]]);
     expect(handlers.onPress).not.toHaveBeenCalled();
   });
 
   it('reads two slow presses as single presses', async () => {
-    await emit('map', 'onPress', PRESS_EVENT);
+    await emitEvent('map', 'onPress', PRESS_EVENT);
     advanceTimers(400);
-    await emit('map', 'onPress', PRESS_EVENT);
+    await emitEvent('map', 'onPress', PRESS_EVENT);
     advanceTimers(400);
     expect(handlers.onPress).toHaveBeenCalledTimes(2);
     expect(handlers.onDoublePress).not.toHaveBeenCalled();
   });
 
   it('does not read two distant presses as a double press', async () => {
-    await emit('map', 'onPress', PRESS_EVENT);
-    await emit('map', 'onPress', {
+    await emitEvent('map', 'onPress', PRESS_EVENT);
+    await emitEvent('map', 'onPress', {
       nativeEvent: {coordinate: COORDINATE, position: {x: 300, y: 200}},
     });
     expect(handlers.onDoublePress).not.toHaveBeenCalled();
@@ -304,8 +304,8 @@ describe('on Android', () => {
   it('reports a double press and undoes its zoom', async () => {
     const onDoublePress = jest.fn();
     render(createMap({onDoublePress}));
-    await emit('map', 'onMapReady');
-    await emit('map', 'onDoublePress', PRESS_EVENT);
+    await emitEvent('map', 'onMapReady');
+    await emitEvent('map', 'onDoublePress', PRESS_EVENT);
     advanceTimers(1000);
     expect(onDoublePress).toHaveBeenCalledWith(POSITION);
     expect(mockMap.animateCamera).toHaveBeenCalledWith(
@@ -322,8 +322,8 @@ describe('on Android', () => {
         onDoublePress: () => ref.current!.moveCamera({...CAMERA, zoom: 8}, 250),
       }),
     );
-    await emit('map', 'onMapReady');
-    await emit('map', 'onDoublePress', PRESS_EVENT);
+    await emitEvent('map', 'onMapReady');
+    await emitEvent('map', 'onDoublePress', PRESS_EVENT);
     advanceTimers(1000);
     expect(mockMap.animateCamera.mock.calls).toEqual([
       [{...NATIVE_CAMERA, zoom: 8}, expect.anything()],
@@ -333,9 +333,9 @@ describe('on Android', () => {
   it('applies a camera that was requested while the map was detached', async () => {
     const ref = createRef<MapViewHandle>();
     render(createMap({ref}));
-    await emit('map', 'onMapReady');
+    await emitEvent('map', 'onMapReady');
     ref.current!.moveCamera({...CAMERA, zoom: 11}, 350);
-    await emit('map', 'onMapReady');
+    await emitEvent('map', 'onMapReady');
     expect(mockMap.setCamera).toHaveBeenLastCalledWith({
       ...NATIVE_CAMERA,
       zoom: 11,
@@ -350,7 +350,7 @@ describe('on Android', () => {
         onPress,
       }),
     );
-    await emit('marker', 'onPress');
+    await emitEvent('marker', 'onPress');
     expect(onPress).toHaveBeenCalledWith(POSITION);
   });
 });
