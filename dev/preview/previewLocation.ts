@@ -5,8 +5,8 @@ import {plannedRouteKeyAtom} from '@/atoms/route';
 import {
   createAircraftState,
   findInitialNextIndex,
-  getRouteKey,
 } from '@/domain/flightTracking';
+import {getRouteKey} from '@/domain/route/route';
 import type {
   LocationFix,
   LocationPermission,

@@ -5,9 +5,8 @@ import {
   findZonesAt,
   getZoneActivity,
   parsePlans,
-  toInstant,
 } from '@/domain/airspace';
-import {HOUR_MS} from '@/domain/time';
+import {HOUR_MS, toInstant} from '@/domain/time';
 
 import {AERODROMES, getAerodrome} from './aerodromes';
 import {NAV_POINTS} from './navPoints';

@@ -42,7 +42,7 @@ export function runMain(
   }
   main({
     addCleanup: cleanup => cleanups.push(cleanup),
-    handleFailure,
+    fail: handleFailure,
     isExiting: () => isExiting,
   }).then(() => exitProcess(0), handleFailure);
 }

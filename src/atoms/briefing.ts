@@ -1,7 +1,8 @@
 import {atom} from 'jotai';
 import {z} from 'zod';
 
-import {briefingSnapshotSchema, getRouteKey} from '@/domain/briefing/changes';
+import {briefingSnapshotSchema} from '@/domain/briefing/changes';
+import {getRouteKey} from '@/domain/route/route';
 
 import {createPersistedAtom} from './persistedAtoms';
 import {activeRouteAtom} from './route';

@@ -1,14 +1,13 @@
 import {type Getter, type Setter, atom} from 'jotai';
 import {v4 as createUuid} from 'uuid';
 
-import {getRouteKey} from '@/domain/flightTracking/session';
 import {
   type RouteHistory,
   recordRoute,
   redoEdit,
   undoEdit,
 } from '@/domain/route/history';
-import {createEmptyRoute, routeSchema} from '@/domain/route/route';
+import {createEmptyRoute, getRouteKey, routeSchema} from '@/domain/route/route';
 import {
   type RouteEdit,
   type RouteEditResult,

@@ -1,12 +1,7 @@
-import type {Locator, Page} from '@playwright/test';
-
+import {getButton} from './buttons';
 import {expect, SCENARIO, test} from './fixtures';
 
 const ROUTE = [SCENARIO.departure, SCENARIO.destination];
-
-function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', {name});
-}
 
 test('a TSA conflict is cleared by altitude and by time, the briefing opens offline, and a UUP is flagged', async ({
   app,

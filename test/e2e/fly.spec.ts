@@ -4,6 +4,7 @@ import {getDistanceNm} from '@/domain/geo';
 
 import type {SimulatorSettings} from '../../dev/preview/simulatorSettings';
 import {getAerodrome} from '../../dev/sampleData/aerodromes';
+import {getButton} from './buttons';
 import {expect, SCENARIO, test} from './fixtures';
 import {getMap, getMapCamera} from './mapDriver';
 
@@ -33,10 +34,6 @@ function advanceFlight(page: Page, distanceNm: number): Promise<void> {
 
 function getField(page: Page, name: string | RegExp): Locator {
   return page.getByRole('group', {name, exact: true});
-}
-
-function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', {name, exact: true});
 }
 
 async function expectNextPoint(page: Page, label: string): Promise<void> {

@@ -4,6 +4,7 @@ import {interpolatePosition} from '@/domain/geo';
 
 import {createNavPointsResponse} from '../../dev/fakeApi/fixtures';
 import {getAerodrome} from '../../dev/sampleData/aerodromes';
+import {getButton} from './buttons';
 import {expect, SCENARIO, test} from './fixtures';
 import {
   centerMapOn,
@@ -21,10 +22,6 @@ const ECHO = createNavPointsResponse(Date.now()).navPoints.find(
   ({id}) => id === 'epkk-echo',
 )!;
 const OPEN_COUNTRY = {lat: 50.85, lon: 19.9};
-
-function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', {name, exact: true});
-}
 
 function getZoneSheet(page: Page): Locator {
   return page.getByRole('dialog', {name: 'Airspace here'});

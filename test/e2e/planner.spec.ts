@@ -2,6 +2,7 @@ import type {Locator, Page} from '@playwright/test';
 
 import {NM_PER_DEGREE, getDistanceNm} from '@/domain/geo';
 
+import {pressButton} from './buttons';
 import {expect, SCENARIO, test} from './fixtures';
 import {centerMapOn, getMapCamera} from './mapDriver';
 
@@ -17,10 +18,6 @@ async function expectPoints(page: Page, labels: string[]): Promise<void> {
   await expect(getPointRows(page)).toHaveText(
     labels.map(label => new RegExp(`^${label}`)),
   );
-}
-
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', {name, exact: true}).click();
 }
 
 async function openPlanner(page: Page): Promise<void> {

@@ -1,5 +1,6 @@
 import type {Locator, Page} from '@playwright/test';
 
+import {pressButton} from './buttons';
 import {expect, SCENARIO, test} from './fixtures';
 
 const SCENARIO_ROUTE = [SCENARIO.departure, SCENARIO.destination];
@@ -10,10 +11,6 @@ function getProfile(page: Page): Locator {
 
 function getLegBars(page: Page): Locator {
   return getProfile(page).getByRole('slider');
-}
-
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', {name, exact: true}).click();
 }
 
 /** The altitude axis rescales when the terrain arrives. */

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {type DimensionValue, View} from 'react-native';
 
-import {overlapsWindow, type TimeWindow, toInstant} from '@/domain/airspace';
+import {overlapsWindow, type TimeWindow, toInstant} from '@/domain/time';
 
 import {Text} from '../Text';
 

@@ -6,9 +6,9 @@ import {
   getPlanDay,
   getScheduledVolumes,
   getZoneActivity,
-  overlapsWindow,
   type PlanView,
 } from '@/domain/airspace';
+import {overlapsWindow} from '@/domain/time';
 import {useFormatters} from '@/hooks/useFormatters';
 import {useNow} from '@/hooks/useNow';
 import {useThemeColors} from '@/theme';

@@ -7,12 +7,12 @@ import {
   getPlanDay,
   isWideNotamArea,
   startsAtSurface,
-  type TimeWindow,
   type VerticalLimits,
   type ZoneValidity,
   type ZoneVolume,
 } from '@/domain/airspace';
 import {parseQCode} from '@/domain/notam/qCode';
+import type {TimeWindow} from '@/domain/time';
 import {useFormatters} from '@/hooks/useFormatters';
 import {useNow} from '@/hooks/useNow';
 

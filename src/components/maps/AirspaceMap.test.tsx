@@ -8,9 +8,9 @@ import {
   type MapCamera,
 } from '@/domain/mapOverlays';
 import {createAerodromePoint} from '@/domain/route/routePoint';
-import type {MapLayer} from '@/platform/MapView';
 
 import {getAerodrome} from '../../../dev/sampleData/aerodromes';
+import {getMapLayer} from '../../../test/getMapLayer';
 import {renderWithProviders} from '../../../test/renderWithProviders';
 import {
   AirspaceMap,
@@ -41,24 +41,18 @@ async function renderMap(props: AirspaceMapProps): Promise<void> {
   resizeMap(700);
   await screen.findByText('Sample data – not for flight');
   await waitFor(() =>
-    expect(getLayer('airspace').polygons).not.toHaveLength(0),
+    expect(getMapLayer('airspace').polygons).not.toHaveLength(0),
   );
 }
 
 const getCamera = (): MapCamera => screen.getByTestId('map').props.camera;
 
-function getLayer(key: string): MapLayer {
-  return screen
-    .getByTestId('map')
-    .props.layers.find((layer: MapLayer) => layer.key === key);
-}
-
 it('keeps the other layers when the live layer changes and the camera follows', async () => {
   const ref = createRef<MapControl>();
   await renderMap({ref});
   const [airspaceLayer, markerLayer] = [
-    getLayer('airspace'),
-    getLayer('markers'),
+    getMapLayer('airspace'),
+    getMapLayer('markers'),
   ];
   const liveLayer = {key: 'live', polygons: [], polylines: [], markers: []};
 
@@ -72,10 +66,10 @@ it('keeps the other layers when the live layer changes and the camera follows', 
     ),
   );
 
-  expect(getLayer('live')).toBe(liveLayer);
+  expect(getMapLayer('live')).toBe(liveLayer);
   expect(getCamera().headingDeg).toBe(2);
-  expect(getLayer('airspace')).toBe(airspaceLayer);
-  expect(getLayer('markers')).toBe(markerLayer);
+  expect(getMapLayer('airspace')).toBe(airspaceLayer);
+  expect(getMapLayer('markers')).toBe(markerLayer);
 });
 
 it('draws the active leg heavier than the route', async () => {
@@ -84,7 +78,7 @@ it('draws the active leg heavier than the route', async () => {
   );
   await renderMap({route: {points}, activeLegIndex: 1});
   const [route, activeLeg] = ['route', 'activeLeg'].map(key =>
-    getLayer('route').polylines.find(line => line.key === key)!,
+    getMapLayer('route').polylines.find(line => line.key === key)!,
   );
   expect(activeLeg.positions).toEqual(points.slice(1));
   expect(activeLeg.width).toBeGreaterThan(route.width);

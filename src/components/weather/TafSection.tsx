@@ -3,9 +3,8 @@ import {View} from 'react-native';
 
 import {Badge} from '@/components/Badge';
 import {Text} from '@/components/Text';
-import {overlapsWindow} from '@/domain/airspace';
 import {getFlightWindow} from '@/domain/route/proximity';
-import type {TimeWindow} from '@/domain/time';
+import {overlapsWindow, type TimeWindow} from '@/domain/time';
 import type {Taf} from '@/domain/weather/decodeTaf';
 import {buildForecastTimeline} from '@/domain/weather/forecast';
 import {useActiveRoute} from '@/hooks/useActiveRoute';

@@ -1,3 +1,4 @@
+import {toInstant} from '@/domain/time';
 import type {Activation} from '@/generated';
 
 import {
@@ -9,7 +10,6 @@ import {
 } from '../../../test/fixtures/airspace';
 import {getZoneActivity, type ZoneActivity} from './activity';
 import {buildPlanTimeline, parsePlans} from './plans';
-import {toInstant} from './timeWindow';
 import type {AirspaceZone} from './zone';
 
 const RESERVED = [createActivation('08:00', '12:00')];

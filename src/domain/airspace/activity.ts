@@ -1,3 +1,4 @@
+import {overlapsWindow, type TimeWindow} from '@/domain/time';
 import type {Zone, ZoneType} from '@/generated';
 
 import {
@@ -6,7 +7,6 @@ import {
   type PlanTimeline,
   type Reservation,
 } from './plans';
-import {overlapsWindow, type TimeWindow} from './timeWindow';
 import type {VerticalLimits} from './verticalLimits';
 import {type AirspaceZone, isInformationZone, isWideNotamArea} from './zone';
 

@@ -1,7 +1,7 @@
 export * from './activity';
 export * from './mergeZones';
 export * from './plans';
-export * from './timeWindow';
+
 export * from './verticalLimits';
 export * from './zone';
 export * from './zoneIndex';

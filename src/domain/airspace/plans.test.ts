@@ -1,3 +1,4 @@
+import {toInstant} from '@/domain/time';
 import type {PlanType, UsePlan} from '@/generated';
 
 import {
@@ -19,7 +20,6 @@ import {
   type PlanOption,
   selectPlanOption,
 } from './plans';
-import {toInstant} from './timeWindow';
 
 const AUP = createUsePlan({activations: [createActivation('07:00', '12:00')]});
 const UUP = createUsePlan({

@@ -1,8 +1,12 @@
 import {groupBy} from '@/domain/collections/groupBy';
-import {DAY_MS, HOUR_MS} from '@/domain/time';
+import {
+  DAY_MS,
+  HOUR_MS,
+  overlapsWindow,
+  type TimeWindow,
+  toInstant,
+} from '@/domain/time';
 import type {Activation, PlanType, UsePlan, Zone} from '@/generated';
-
-import {overlapsWindow, type TimeWindow, toInstant} from './timeWindow';
 
 export type Reservation = Activation & TimeWindow;
 

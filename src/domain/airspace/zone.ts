@@ -1,6 +1,6 @@
+import type {TimeWindow} from '@/domain/time';
 import type {Zone, ZoneType} from '@/generated';
 
-import type {TimeWindow} from './timeWindow';
 import type {VerticalLimits} from './verticalLimits';
 
 /** APPROXIMATE and WIDE are Q-line circles, which enclose the real area. A WIDE one is only an advisory. */

@@ -7,7 +7,6 @@ import {
   type Reservation,
   type ZoneVolume,
 } from '@/domain/airspace';
-import type {Position} from '@/domain/geo';
 import type {ListedNotam} from '@/domain/notam/notamList';
 import {groupCrossings, type RouteAnalysis} from '@/domain/routeAnalysis';
 import type {Station} from '@/domain/weather/stations';
@@ -44,11 +43,6 @@ export type BriefingChange = {key: string; isNew: boolean} & (
 );
 
 const ALL_TIMES = {fromMs: -Infinity, toMs: Infinity};
-
-/** Equal for routes through the same positions. */
-export function getRouteKey(points: readonly Position[]): string {
-  return points.map(({lat, lon}) => `${lat},${lon}`).join(' ');
-}
 
 /** Without the plan type and status, which change while the reservation stays the same. */
 function getReservationVersion(reservation: Reservation): string {

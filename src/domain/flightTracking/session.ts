@@ -1,6 +1,5 @@
 import {z} from 'zod';
 
-import type {Position} from '@/domain/geo';
 import {altitudeFtSchema, routePointSchema} from '@/domain/route/route';
 import {HOUR_MS} from '@/domain/time';
 
@@ -23,10 +22,6 @@ export const flightSessionSchema = z.object({
 export type FlightSession = z.infer<typeof flightSessionSchema>;
 
 const RESUME_TIMEOUT_MS = HOUR_MS;
-
-export function getRouteKey(points: readonly Position[]): string {
-  return points.map(({lat, lon}) => `${lat},${lon}`).join(' ');
-}
 
 /** After a longer pause, Fly mode starts a new flight. */
 export function canResumeFlight(lastActiveMs: number, nowMs: number): boolean {

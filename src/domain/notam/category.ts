@@ -1,5 +1,4 @@
-import type {TimeWindow} from '@/domain/airspace';
-import {DAY_MS} from '@/domain/time';
+import {DAY_MS, type TimeWindow} from '@/domain/time';
 import type {Notam} from '@/generated';
 
 export const NOTAM_CATEGORIES = ['ACTIVE', 'LATER_TODAY', 'FUTURE'] as const;

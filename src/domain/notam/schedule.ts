@@ -1,4 +1,4 @@
-import {overlapsWindow, type TimeWindow} from '@/domain/airspace';
+import {overlapsWindow, type TimeWindow} from '@/domain/time';
 import type {Notam} from '@/generated';
 
 import {getNotamValidity} from './category';

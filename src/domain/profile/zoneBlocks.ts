@@ -5,13 +5,13 @@ import {
   getCeilingFt,
   getFloorFt,
   isWideNotamArea,
-  type TimeWindow,
   type VerticalLimits,
 } from '@/domain/airspace';
 import type {DistanceRange} from '@/domain/geo';
 import type {ScreenPoint} from '@/domain/mapOverlays';
 import type {Crossing, RouteAnalysis} from '@/domain/routeAnalysis';
 import {getSampleIndex, type TerrainSamples} from '@/domain/terrain';
+import type {TimeWindow} from '@/domain/time';
 
 import {type ProfileScale, toX, toY} from './scale';
 

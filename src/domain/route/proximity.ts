@@ -1,6 +1,6 @@
 import {getDistanceToLegNm, getTrackOffset} from '@/domain/geo';
 import type {Position} from '@/domain/geo';
-import type {TimeWindow} from '@/domain/airspace';
+import type {TimeWindow} from '@/domain/time';
 
 import type {Leg} from './legs';
 

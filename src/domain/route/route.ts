@@ -1,5 +1,7 @@
 import {z} from 'zod';
 
+import type {Position} from '@/domain/geo';
+
 import {
   MAX_NAME_LENGTH,
   MAX_POINT_COUNT,
@@ -75,4 +77,9 @@ export function getRouteTitle({points}: Pick<Route, 'points'>): string {
     .filter((_, index) => index === 0 || index === points.length - 1)
     .map(point => point.label)
     .join(' → ');
+}
+
+/** Equal for routes through the same positions. */
+export function getRouteKey(points: readonly Position[]): string {
+  return points.map(({lat, lon}) => `${lat},${lon}`).join(' ');
 }

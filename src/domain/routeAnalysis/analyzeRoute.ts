@@ -2,16 +2,15 @@ import {
   FL095_FT,
   isCoveredByPlans,
   isWideNotamArea,
-  overlapsWindow,
   type PlanTimeline,
   type Reservation,
-  type TimeWindow,
   type ZoneCrossing,
   type ZoneIndex,
 } from '@/domain/airspace';
 import type {DistanceRange} from '@/domain/geo';
 import type {Leg} from '@/domain/route/legs';
 import type {LegTerrain} from '@/domain/terrain';
+import {overlapsWindow, type TimeWindow} from '@/domain/time';
 
 import {assessCrossing, type Crossing, type Severity} from './assessCrossing';
 import {type FlightBand, getLegBands, getTransitionBands} from './flightBands';

@@ -2,9 +2,7 @@ import {
   type AirspaceZone,
   getScheduledVolumes,
   getZoneActivity,
-  overlapsWindow,
   type PlanTimeline,
-  type TimeWindow,
   type VerticalPosition,
   type ZoneActivity,
   type ZoneCrossing,
@@ -13,7 +11,7 @@ import {
 import {type DistanceRange, mergeRanges} from '@/domain/geo';
 import type {Leg} from '@/domain/route/legs';
 import type {TerrainSamples} from '@/domain/terrain';
-import {MINUTE_MS} from '@/domain/time';
+import {MINUTE_MS, overlapsWindow, type TimeWindow} from '@/domain/time';
 
 import type {FlightBand, FlightPhase} from './flightBands';
 import {

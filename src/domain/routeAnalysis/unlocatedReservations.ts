@@ -1,12 +1,11 @@
 import {
   getReservations,
-  overlapsWindow,
   type PlanTimeline,
   type Reservation,
-  type TimeWindow,
   type ZoneIndex,
 } from '@/domain/airspace';
 import type {Leg} from '@/domain/route/legs';
+import {overlapsWindow, type TimeWindow} from '@/domain/time';
 
 /** Reservations without geometry whose time and levels overlap the flight. */
 export function findUnlocatedReservations(

@@ -45,3 +45,18 @@ export function getLocalNoonMs(timeMs: number, dayOffset = 0): number {
     getLocalClock(timeMs).startOf('day').add(dayOffset, 'day').hour(12),
   );
 }
+
+export function toInstant(timeMs: number): TimeWindow {
+  return {fromMs: timeMs, toMs: timeMs};
+}
+
+/**
+ * Here `window` includes its end, so it can be an instant. `period` excludes
+ * its end: a plan that ends at 06:00Z does not cover 06:00Z.
+ */
+export function overlapsWindow(
+  period: TimeWindow,
+  window: TimeWindow,
+): boolean {
+  return period.fromMs <= window.toMs && period.toMs > window.fromMs;
+}

@@ -1,5 +1,4 @@
-import type {TimeWindow} from '@/domain/airspace';
-import {HOUR_MS} from '@/domain/time';
+import {HOUR_MS, type TimeWindow} from '@/domain/time';
 
 import {decodeGroups} from './decodeGroups';
 import {listUnrecognizedTokens} from './groups';

@@ -1,4 +1,4 @@
-import type {TimeWindow} from '@/domain/airspace';
+import type {TimeWindow} from '@/domain/time';
 
 import {decodeTaf} from './decodeTaf';
 import type {Taf} from './decodeTaf';

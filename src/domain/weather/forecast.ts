@@ -1,4 +1,4 @@
-import {overlapsWindow, type TimeWindow, toInstant} from '@/domain/airspace';
+import {overlapsWindow, type TimeWindow, toInstant} from '@/domain/time';
 
 import {applyGroups, UNKNOWN_CONDITIONS} from './conditions';
 import type {Conditions} from './conditions';

@@ -1,5 +1,4 @@
-import type {TimeWindow} from '@/domain/airspace';
-import {HOUR_MS, MINUTE_MS} from '@/domain/time';
+import {HOUR_MS, MINUTE_MS, type TimeWindow} from '@/domain/time';
 
 /** A list older than this cannot show that there is no SIGMET. */
 const MAXIMUM_LIST_AGE_MS = 60 * MINUTE_MS;

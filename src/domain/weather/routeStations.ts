@@ -1,8 +1,7 @@
 import {getDistanceToLegNm} from '@/domain/geo';
 import type {Leg} from '@/domain/route/legs';
 import {findNearestLeg, getPassingTimeMs} from '@/domain/route/proximity';
-import type {TimeWindow} from '@/domain/airspace';
-import {MINUTE_MS} from '@/domain/time';
+import {MINUTE_MS, type TimeWindow} from '@/domain/time';
 
 import {findNearestStations} from './stations';
 import type {Station} from './stations';

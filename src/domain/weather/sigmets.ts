@@ -1,7 +1,7 @@
 import {densifyLeg, getDistanceToBoundaryNm, isInGeometry} from '@/domain/geo';
 import type {Leg} from '@/domain/route/legs';
 import {getFlightWindow} from '@/domain/route/proximity';
-import {overlapsWindow, type TimeWindow} from '@/domain/airspace';
+import {overlapsWindow, type TimeWindow} from '@/domain/time';
 import type {Geometry, Sigmet} from '@/generated';
 
 const ROUTE_MARGIN_NM = 5;

@@ -7,7 +7,6 @@ import {settingsAtom} from '@/atoms/settings';
 import {getBearingDeg, getDestination} from '@/domain/geo';
 import {createAerodromePoint} from '@/domain/route/routePoint';
 import type {LocationFix, LocationPermission} from '@/platform/LocationService';
-import type {MapLayer} from '@/platform/MapView';
 import {LIGHT_COLORS} from '@/theme';
 
 import {getAerodrome} from '../../../dev/sampleData/aerodromes';
@@ -18,6 +17,7 @@ import {
 } from '../../../test/fakeApiClient';
 import {FakeLocation} from '../../../test/FakeLocation';
 import {createFix} from '../../../test/fixtures/flight';
+import {getMapLayer} from '../../../test/getMapLayer';
 import {pressButton} from '../../../test/pressButton';
 import {renderScreen} from '../../../test/renderWithProviders';
 
@@ -65,12 +65,6 @@ function emitFix(second: number, fields: Partial<LocationFix> = {}): void {
   );
 }
 
-function getLayer(key: string): MapLayer {
-  return screen
-    .getByTestId('map')
-    .props.layers.find((layer: MapLayer) => layer.key === key);
-}
-
 beforeEach(() => {
   nowMs = START_MS;
   jest.spyOn(Date, 'now').mockImplementation(() => nowMs);
@@ -92,9 +86,9 @@ it('re-renders no zone overlay for a fix', async () => {
   [401, 402, 403].forEach(second => emitFix(second));
 
   expect(airspaceLayer.polygons).not.toEqual([]);
-  expect(getLayer('live')).not.toBe(liveLayer);
-  expect(getLayer('airspace')).toBe(airspaceLayer);
-  expect(getLayer('markers')).toBe(markerLayer);
+  expect(getMapLayer('live')).not.toBe(liveLayer);
+  expect(getMapLayer('airspace')).toBe(airspaceLayer);
+  expect(getMapLayer('markers')).toBe(markerLayer);
 });
 
 it('vibrates once for a zone ahead and keeps it acknowledged', async () => {
@@ -112,7 +106,7 @@ it('vibrates once for a zone ahead and keeps it acknowledged', async () => {
 it('greys the position after 5 s', async () => {
   await renderFlight();
   emitFix(0);
-  const getMarkerKey = (): string => getLayer('live').markers[0].contentKey;
+  const getMarkerKey = (): string => getMapLayer('live').markers[0].contentKey;
   expect(getMarkerKey()).toContain(LIGHT_COLORS.foreground);
 
   nowMs += 5000;

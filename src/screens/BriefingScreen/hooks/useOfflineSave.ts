@@ -12,8 +12,8 @@ import {
   offlineSaveAtom,
 } from '@/atoms/briefing';
 import {createChartDocument} from '@/domain/aip/aipDocument';
-import {getRouteKey} from '@/domain/briefing/changes';
 import {listRouteAerodromes} from '@/domain/briefing/frequencies';
+import {getRouteKey} from '@/domain/route/route';
 import {getLegTileKeys} from '@/domain/terrain';
 import type {Aerodrome} from '@/generated';
 import {useActiveRoute} from '@/hooks/useActiveRoute';

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 
-import {type PlanView, toInstant} from '@/domain/airspace';
-import {MINUTE_MS} from '@/domain/time';
+import type {PlanView} from '@/domain/airspace';
+import {MINUTE_MS, toInstant} from '@/domain/time';
 import {useAirspace} from '@/hooks/useAirspace';
 import {useNow} from '@/hooks/useNow';
 
