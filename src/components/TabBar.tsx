@@ -53,7 +53,7 @@ export function TabBar<Value extends string>({
               tabOffsetsRef.current.set(tab.value, event.nativeEvent.layout.x)
             }
             className={mergeClassNames(
-              'min-h-11 grow flex-row items-center justify-center gap-1.5 border-b-2 px-2',
+              'min-h-11 min-w-11 grow flex-row items-center justify-center gap-1.5 border-b-2 px-2',
               isSelected ? 'border-foreground' : 'border-transparent',
             )}>
             <Text

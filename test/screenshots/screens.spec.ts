@@ -3,9 +3,9 @@ import path from 'node:path';
 import {ROOT_DIRECTORY} from '../../dev/stack/paths';
 import {expect, test} from '../e2e/fixtures';
 import {Driver} from './Driver';
+import {findRawKeys, findSmallTargets, findTruncatedText} from './pageChecks';
 import {type StateName, STATES} from './states';
 import {runSteps} from './steps';
-import {findRawKeys, findTruncatedText} from './textChecks';
 import {
   LANGUAGES,
   readFilter,
@@ -33,6 +33,9 @@ async function captureVariants(driver: Driver, name: string): Promise<void> {
     }
     for (const text of await findTruncatedText(page)) {
       console.warn(`Truncated in ${name}.${viewport}: ${text}`);
+    }
+    for (const target of await findSmallTargets(page)) {
+      console.warn(`Small target in ${name}.${viewport}: ${target}`);
     }
   }
   await page.setViewportSize(VIEWPORTS.phone);

@@ -28,7 +28,7 @@ const ROUTE_FILE = createGpx([
   {...getAerodrome('EPBY'), name: 'EPBY'},
 ]);
 
-const ROUTE_AREA = centerMap({lat: 50.24, lon: 20.3}, 7.35);
+const ROUTE_AREA = centerMap({lat: 50.28, lon: 20.3}, 7.45);
 const PLANNER = 'map:planFlight';
 const BRIEFING = 'map:menu.Briefing';
 const WEATHER = 'map:menu.Weather';
@@ -57,6 +57,7 @@ export const VIEWS: Record<string, View> = {
   'plan-sheet': [['filled', 'error'], 'map:plan.title'],
   'take-off-sheet': [FILLED, 'map:takeOff.label'],
   'route-point-sheet': [FILLED, ROUTE_AREA, / 2, EPPC$/],
+  'point-sheet': [FILLED, centerMap(getAerodrome('EPKK'), 9.6), /ECHO$/],
   'zone-sheet': [
     [...FETCHED, 'metric'],
     centerMap(SCENARIO.center, 9.3),
@@ -91,11 +92,26 @@ export const VIEWS: Record<string, View> = {
   'import-preview': [['filled', 'error'], ...IMPORT, importFile(ROUTE_FILE)],
   'import-failure': [['error'], ...IMPORT, importFile('<gpx><trk/></gpx>')],
   'saved-routes': [WITH_EMPTY, MORE, 'settings:more.savedRoutes'],
+  'saved-route-menu': [
+    FILLED,
+    MORE,
+    'settings:more.savedRoutes',
+    'planner:saved.options',
+  ],
   aircraft: [WITH_EMPTY, ...AIRCRAFT],
   'aircraft-editor': [WITH_UNITS, ...AIRCRAFT, /SP-ABC/],
+  'aircraft-delete': [FILLED, ...AIRCRAFT, /SP-ABC/, 'aircraft:delete'],
   'aircraft-invalid': [['error'], ...AIRCRAFT, 'aircraft:add', 'common:save'],
 
   briefing: [ALL, BRIEFING],
+  'briefing-terrain': [WITH_UNITS, BRIEFING, /^\d+ .* MSA/],
+  'briefing-frequencies': [FILLED, BRIEFING, /118\.080/],
+  'briefing-unsaved': [
+    ['error'],
+    BRIEFING,
+    'briefing:save.action',
+    'briefing:save.showFailures',
+  ],
 
   weather: [ALL, WEATHER],
   sigmet: [FETCHED, WEATHER, selectTab('weather:tab.sigmet')],
@@ -131,6 +147,7 @@ export const VIEWS: Record<string, View> = {
 
   more: [FILLED, MORE],
   settings: [FILLED, ...SETTINGS],
+  'language-sheet': [FILLED, ...SETTINGS, 'settings:language'],
   legend: [FILLED, ...SETTINGS, 'settings:legend.title'],
   'data-sources': [FETCHED, ...SETTINGS, 'settings:dataSources.title'],
   'offline-storage': [FILLED, ...SETTINGS, 'settings:storage.title'],
@@ -153,7 +170,8 @@ export const VIEWS: Record<string, View> = {
   ],
   outbox: [['offline'], ...SETTINGS, 'reports:outbox.title'],
 
-  fly: [['filled', 'metric', 'empty', 'error', 'offline'], fly(1290)],
+  'fly-alert': [FILLED, fly(240)],
+  fly: [['filled', 'metric', 'empty', 'error', 'offline'], fly(1380)],
   'fly-zones': [['filled', 'error'], fly(1), 'fly:zones.title'],
   'fly-nearest': [['filled', 'empty'], fly(1), 'fly:nearest.title'],
   'fly-route': [FILLED, fly(1), 'fly:strip.nextPoint'],

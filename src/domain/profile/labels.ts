@@ -40,7 +40,7 @@ export function hasRoomForPill({left, right}: LegBar): boolean {
   return right - left >= PILL_WIDTH;
 }
 
-/** The points whose symbols do not overlap at `scale`; VFR points take precedence. */
+/** The points whose symbols neither overlap nor cross the plot's edge at `scale`; VFR points take precedence. */
 export function thinPointsOnRoute(
   points: readonly PointOnRoute[],
   scale: ProfileScale,
@@ -51,7 +51,9 @@ export function thinPointsOnRoute(
   for (const point of [...points].sort(
     (first, second) => isVfr(second) - isVfr(first),
   )) {
+    const x = toX(scale, point.routeNm);
     if (
+      Math.min(x, scale.width - x) >= NAV_POINT_SIZE / 2 &&
       kept.every(
         ({routeNm}) =>
           toX(scale, Math.abs(routeNm - point.routeNm)) > NAV_POINT_SIZE + 2,

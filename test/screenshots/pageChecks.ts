@@ -2,6 +2,7 @@ import type {Page} from '@playwright/test';
 
 import {resources} from '@/i18n/resources';
 
+const MIN_TARGET_SIZE = 44;
 const ROOT_KEYS = new Set(
   Object.values(resources.en).flatMap(namespace => Object.keys(namespace)),
 );
@@ -38,5 +39,26 @@ export function findTruncatedText(page: Page): Promise<string[]> {
             element.scrollHeight > element.clientHeight + 4),
       )
       .map(element => element.innerText),
+  );
+}
+
+/** Names and sizes of the controls under `MIN_TARGET_SIZE`. Map markers are left out. */
+export function findSmallTargets(page: Page): Promise<string[]> {
+  return page.evaluate(
+    minSize =>
+      Array.from(
+        document.querySelectorAll<HTMLElement>(
+          ':is([role=button], [role=tab], [role=radio], [role=checkbox], [role=slider], [role=link]):not([data-marker])',
+        ),
+      )
+        .filter(
+          ({offsetWidth, offsetHeight}) =>
+            offsetWidth > 0 && Math.min(offsetWidth, offsetHeight) < minSize,
+        )
+        .map(
+          ({ariaLabel, innerText, offsetWidth, offsetHeight}) =>
+            `${ariaLabel ?? innerText} (${offsetWidth}×${offsetHeight})`,
+        ),
+    MIN_TARGET_SIZE,
   );
 }
