@@ -28,7 +28,7 @@ export type AltitudeSuggestion = AltitudeResult & {
 
 const ALTITUDE_STEP_FT = 100;
 /** Controlled airspace starts above FL095, and has its caution margin like any zone. */
-const HIGHEST_CANDIDATE_FT =
+export const HIGHEST_CANDIDATE_FT =
   FL095_FT - getCautionMarginFt('FL') - ALTITUDE_STEP_FT;
 
 /** Nearest to `currentFt` first; of two equally near, the higher. */

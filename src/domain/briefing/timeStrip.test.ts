@@ -19,7 +19,12 @@ const NOW_MS = toTimeMs('08:10');
 
 function createInput(
   usePlans = [
-    createUsePlan({activations: [createActivation('09:00', '14:00')]}),
+    createUsePlan({
+      activations: [
+        createActivation('09:00', '14:00'),
+        createActivation('15:00', '16:00', {zoneId: 'unlocated'}),
+      ],
+    }),
   ],
 ): AnalysisInput {
   const zones = [

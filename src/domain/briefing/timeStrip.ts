@@ -1,4 +1,4 @@
-import {isCoveredByPlans} from '@/domain/airspace';
+import {isCoveredByPlans, type PlanTimeline} from '@/domain/airspace';
 import {suggestTakeOffMs} from '@/domain/route/takeOff';
 import {
   type AirspaceResult,
@@ -32,7 +32,19 @@ export function listSlotTimesMs(
   );
 }
 
-/** `input` without the crossings that are clear for every take-off from `firstMs` to `lastMs`. */
+function filterReservations(
+  timeline: PlanTimeline,
+  zoneIds: ReadonlySet<string>,
+): PlanTimeline {
+  return timeline.map(({plan, ...window}) => {
+    const entries = [...plan.reservationsByZoneId].filter(([zoneId]) =>
+      zoneIds.has(zoneId),
+    );
+    return {...window, plan: {...plan, reservationsByZoneId: new Map(entries)}};
+  });
+}
+
+/** `input` without the crossings and reservations that are clear for every take-off from `firstMs` to `lastMs`. */
 function removeClearCrossings(
   input: AnalysisInput,
   firstMs: number,
@@ -42,8 +54,13 @@ function removeClearCrossings(
     leg => ({...leg, endMs: leg.endMs + lastMs - firstMs}),
   );
   const analysis = analyzeRoute({...input, legs});
+  const zoneIds = new Set([
+    ...analysis.legs.flatMap(leg => leg.crossings).map(({zone}) => zone.id),
+    ...analysis.unlocatedReservations.map(({zoneId}) => zoneId),
+  ]);
   return {
     ...input,
+    timeline: filterReservations(input.timeline, zoneIds),
     geometries: input.geometries.map(({airspace, terrain}, legIndex) => ({
       terrain,
       airspace: airspace && {

@@ -71,12 +71,12 @@ function getOutline({exactGeometry, qCircle}: Notam): NotamOutline {
     : 'WIDE';
 }
 
-function getZoneType(notam: Notam): ZoneType {
+function getZoneType(notam: Notam, designator: string | null): ZoneType {
   if (!isRestriction(notam)) {
     return 'OTHER';
   }
   const subject = notam.qCode?.slice(1, 3) ?? '';
-  return followsUsePlan(notam)
+  return followsUsePlan(notam) || designator?.startsWith('EPTR')
     ? 'TRA'
     : (ZONE_TYPES_BY_SUBJECT[subject] ?? 'TRA');
 }
@@ -93,7 +93,7 @@ function createNotamZone(
     id,
     name: designator ?? `NOTAM ${notam.id}`,
     designator,
-    type: getZoneType(notam),
+    type: getZoneType(notam, designator),
     sourceTypeName: null,
     class: null,
     activity: null,

@@ -152,13 +152,15 @@ export default {
         'At or above MSA and outside active airspace en route. Check the cloud base.',
     },
     NONE: {
-      title: 'No altitude clears leg {{leg}}',
+      title_one: 'No altitude clears leg {{legs}}',
+      title_other: 'No altitude clears legs {{legs}}',
       detail:
-        'None from MSA to FL095 keeps clear, climbs and descents included. Try another time or route, or ask for entry.',
+        'None from MSA to {{altitude}} keeps clear, climbs and descents included. Try another time or route, or ask for entry.',
     },
     NO_MSA: {
-      title: 'No altitude suggested for leg {{leg}}',
-      detail: 'Terrain is not checked on this leg, so its MSA is unknown.',
+      title_one: 'No altitude suggested for leg {{legs}}',
+      title_other: 'No altitude suggested for legs {{legs}}',
+      detail: 'Terrain is not checked there, so the MSA is unknown.',
     },
     incomplete: 'Airspace is not fully checked; see above.',
     use: 'Use {{altitude}}',

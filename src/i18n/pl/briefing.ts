@@ -170,13 +170,19 @@ export default {
         'Nie niżej niż MSA i poza aktywnymi strefami na trasie. Sprawdź podstawę chmur.',
     },
     NONE: {
-      title: 'Brak wolnej wysokości na odcinku {{leg}}',
+      title_one: 'Brak wolnej wysokości na odcinku {{legs}}',
+      title_few: 'Brak wolnej wysokości na odcinkach {{legs}}',
+      title_many: 'Brak wolnej wysokości na odcinkach {{legs}}',
+      title_other: 'Brak wolnej wysokości na odcinkach {{legs}}',
       detail:
-        'Żadna od MSA do FL095 nie omija stref, licząc wznoszenie i zniżanie. Zmień czas lub trasę albo poproś o zgodę na wlot.',
+        'Żadna od MSA do {{altitude}} nie omija stref, licząc wznoszenie i zniżanie. Zmień czas lub trasę albo poproś o zgodę na wlot.',
     },
     NO_MSA: {
-      title: 'Brak propozycji dla odcinka {{leg}}',
-      detail: 'Nie sprawdzono terenu na tym odcinku, więc MSA jest nieznana.',
+      title_one: 'Brak propozycji dla odcinka {{legs}}',
+      title_few: 'Brak propozycji dla odcinków {{legs}}',
+      title_many: 'Brak propozycji dla odcinków {{legs}}',
+      title_other: 'Brak propozycji dla odcinków {{legs}}',
+      detail: 'Nie sprawdzono tam terenu, więc MSA jest nieznana.',
     },
     incomplete: 'Strefy sprawdzono tylko częściowo; szczegóły wyżej.',
     use: 'Ustaw {{altitude}}',

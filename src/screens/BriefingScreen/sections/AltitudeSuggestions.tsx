@@ -15,6 +15,7 @@ import type {Route} from '@/domain/route/route';
 import type {AnalysisInput} from '@/domain/routeAnalysis';
 import {useRouteEditor} from '@/hooks/useRouteEditor';
 
+import {UnresolvedLegs} from '../components/UnresolvedLegs';
 import type {Briefing} from '../hooks/useBriefing';
 import {useBriefingLocale} from '../hooks/useBriefingLocale';
 import {listAirspaceGaps} from '../text/describeRouteCheck';
@@ -72,38 +73,34 @@ export function AltitudeSuggestions({
           action={{label: t('altitude.undo'), onPress: undo}}
         />
       )}
-      {suggestions.map(suggestion => (
-        <Card key={suggestion.legIndex ?? 'route'}>
-          <Text role="heading" className="font-semibold">
-            {suggestion.kind === 'FOUND'
-              ? describeResult('found', suggestion)
-              : t(`altitude.${suggestion.kind}.title`, {
-                  leg: (suggestion.legIndex ?? 0) + 1,
-                })}
-          </Text>
-          <Text className="text-sm text-secondary">
-            {t(`altitude.${suggestion.kind}.detail`)}
-          </Text>
-          {suggestion.kind === 'FOUND' && (
-            <>
-              {isIncomplete && (
-                <Text className="text-sm text-caution">
-                  {t('altitude.incomplete')}
-                </Text>
-              )}
-              <Button
-                className="mt-3"
-                size="small"
-                variant="secondary"
-                label={t('altitude.use', {
-                  altitude: formatters.formatAltitude(suggestion.altitudeFt),
-                })}
-                onPress={() => applySuggestion(suggestion)}
-              />
-            </>
-          )}
-        </Card>
-      ))}
+      {suggestions
+        .filter(suggestion => suggestion.kind === 'FOUND')
+        .map(suggestion => (
+          <Card key={suggestion.legIndex ?? 'route'}>
+            <Text role="heading" className="font-semibold">
+              {describeResult('found', suggestion)}
+            </Text>
+            <Text className="text-sm text-secondary">
+              {t('altitude.FOUND.detail')}
+            </Text>
+            {isIncomplete && (
+              <Text className="text-sm text-caution">
+                {t('altitude.incomplete')}
+              </Text>
+            )}
+            <Button
+              className="mt-3"
+              size="small"
+              variant="secondary"
+              label={t('altitude.use', {
+                altitude: formatters.formatAltitude(suggestion.altitudeFt),
+              })}
+              onPress={() => applySuggestion(suggestion)}
+            />
+          </Card>
+        ))}
+      <UnresolvedLegs kind="NONE" suggestions={suggestions} />
+      <UnresolvedLegs kind="NO_MSA" suggestions={suggestions} />
     </>
   );
 }

@@ -26,13 +26,13 @@ function describeWeatherGap(
   return describeSourceGap(gap, nowMs, locale);
 }
 
-/** `EPLL: Marginal at times` */
+/** `EPLL · At times: Marginal` */
 export function describePassingWeather(
   {station, category, isTemporary}: PassingWeather,
   {translateWeather}: BriefingLocale,
 ): string {
   const name = translateWeather(`category.${category}`);
-  return `${station.icao}: ${isTemporary ? translateWeather('taf.atTimes', {category: name}) : name}`;
+  return `${station.icao} · ${isTemporary ? translateWeather('taf.atTimes', {category: name}) : name}`;
 }
 
 export function describeWeather(
@@ -50,9 +50,12 @@ export function describeWeather(
       category: translateWeather(`category.${category}`),
       count: known.filter(item => item.category === category).length,
     }),
-    details: [
-      known.map(item => describePassingWeather(item, locale)).join(' · '),
-    ],
+    details:
+      category === 'VMC'
+        ? [known.map(item => item.station.icao).join(' · ')]
+        : known
+            .filter(item => item.category !== 'VMC')
+            .map(item => describePassingWeather(item, locale)),
     tone: CATEGORY_TONES[category],
   };
   const sourceGap =

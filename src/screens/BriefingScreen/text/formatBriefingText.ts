@@ -119,7 +119,7 @@ export function formatBriefingText(
       ),
     ],
     [t('share.navigationLog'), listNavigationLog(briefing, locale)],
-    [t('source.zones'), listCrossings(briefing, locale)],
+    [t('source.zones'), [...new Set(listCrossings(briefing, locale))]],
     [
       t('frequencies.title'),
       briefing.frequencies.map(
