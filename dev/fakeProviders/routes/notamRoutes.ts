@@ -14,6 +14,8 @@ export const AUTOROUTER_CREDENTIALS = {
 const MAX_LOCATION_COUNT = 40;
 const MAX_PAGE_SIZE = 100;
 const TOKEN_LIFETIME_SECONDS = 3600;
+/** A token is recognised by its prefix, because the server keeps its token when this fake restarts. */
+const TOKEN_PREFIX = 'fake-autorouter-';
 
 const notamQuerySchema = z.object({
   itemas: z.string().transform(text => text.match(/[A-Z]{4}/g) ?? []),
@@ -28,7 +30,6 @@ export function createNotamRoutes(
   state: FakeState,
   data: ProviderData,
 ): Router {
-  const authorizations = new Set<string>();
   return Router()
     .post(
       '/autorouter/oauth2/token',
@@ -46,17 +47,15 @@ export function createNotamRoutes(
           });
           return;
         }
-        const token = randomUUID();
-        authorizations.add(`Bearer ${token}`);
         response.json({
-          access_token: token,
+          access_token: TOKEN_PREFIX + randomUUID(),
           expires_in: TOKEN_LIFETIME_SECONDS,
           token_type: 'Bearer',
         });
       },
     )
     .get('/autorouter/notam', (request, response) => {
-      if (!authorizations.has(request.get('authorization') ?? '')) {
+      if (!request.get('authorization')?.startsWith(`Bearer ${TOKEN_PREFIX}`)) {
         response.status(401).json({error: 'invalid_token'});
         return;
       }
