@@ -23,17 +23,24 @@ const GEOID_HEIGHTS_M = [
   [38, 37, 36, 34, 33, 31, 29, 27, 25, 22, 21, 20, 20, 20, 19, 19, 20, 19, 18],
 ];
 
-function interpolateValues(values: readonly number[], index: number): number {
-  const clampedIndex = Math.min(values.length - 1, Math.max(0, index));
-  const lower = values[Math.floor(clampedIndex)];
-  const upper = values[Math.ceil(clampedIndex)];
-  return lower + (upper - lower) * (clampedIndex % 1);
+/** Between the values at the whole indices around `index`, which is clamped to `count` values. */
+/** Interpolates `getValue` between the whole indices around `index`, which is clamped to 0…`count` − 1. */
+function interpolateValue(
+  index: number,
+  count: number,
+  getValue: (wholeIndex: number) => number,
+): number {
+  const clampedIndex = Math.min(count - 1, Math.max(0, index));
+  const lower = getValue(Math.floor(clampedIndex));
+  return (
+    lower + (getValue(Math.ceil(clampedIndex)) - lower) * (clampedIndex % 1)
+  );
 }
 
 /** Bilinear. Outside the table, the value at its nearest edge. */
 export function getGeoidHeightM({lat, lon}: Position): number {
-  return interpolateValues(
-    GEOID_HEIGHTS_M.map(row => interpolateValues(row, lon - WEST_DEG)),
-    lat - SOUTH_DEG,
-  );
+  return interpolateValue(lat - SOUTH_DEG, GEOID_HEIGHTS_M.length, rowIndex => {
+    const row = GEOID_HEIGHTS_M[rowIndex];
+    return interpolateValue(lon - WEST_DEG, row.length, column => row[column]);
+  });
 }

@@ -1,3 +1,5 @@
+import memoizeOne from 'memoize-one';
+
 import {
   type AirspaceZone,
   dependsOnTerrain,
@@ -10,6 +12,7 @@ import {
   type VerticalLimits,
   type VerticalPosition,
   type ZoneCrossing,
+  type ZoneFilter,
   type ZoneIndex,
   type ZoneVolume,
 } from '@/domain/airspace';
@@ -58,6 +61,27 @@ const TERRAIN_STEP_NM = 0.125;
 /** A stationary aircraft needs a segment too, to find the FIR and the FIS sector. */
 const STATIONARY_SEGMENT_NM = 0.001;
 const RANGE_TOLERANCE_NM = 1e-4;
+
+/** Skips the geometry of zones that are inactive throughout every look-ahead that starts in `minute`. */
+const getZoneFilter = memoizeOne(
+  (timeline: PlanTimeline, minute: number): ZoneFilter => {
+    const window = {
+      fromMs: minute * MINUTE_MS,
+      toMs: (minute + 1 + LOOK_AHEAD_MIN) * MINUTE_MS,
+    };
+    const resultsByZone = new Map<AirspaceZone, boolean>();
+    return zone => {
+      let isRelevant = resultsByZone.get(zone);
+      if (isRelevant === undefined) {
+        isRelevant =
+          isInformationZone(zone) ||
+          getZoneActivity(zone, timeline, window).volumes.length > 0;
+        resultsByZone.set(zone, isRelevant);
+      }
+      return isRelevant;
+    };
+  },
+);
 
 /** The alert is only for passing close above or below the zone. */
 export function isOutsideLimits({vertical}: ZoneAlert): boolean {
@@ -178,6 +202,7 @@ export function calculateLookAhead(
     index,
     position,
     getDestination(position, trackTrueDeg ?? 0, rangeNm),
+    getZoneFilter(timeline, Math.floor(nowMs / MINUTE_MS)),
   );
   const findPresent = (type: 'FIR' | 'FIS'): ZoneCrossing | undefined =>
     crossings.find(({zone, entryNm}) => zone.type === type && entryNm === 0);
