@@ -65,6 +65,7 @@ export function ScreenLayout({
             <Text
               role="heading"
               numberOfLines={2}
+              maxFontSizeMultiplier={1.1}
               className={mergeClassNames(
                 'flex-1 font-bold',
                 title.length > MAX_LARGE_TITLE_LENGTH ? 'text-base' : 'text-xl',

@@ -28,7 +28,7 @@ const ROUTE_FILE = createGpx([
   {...getAerodrome('EPBY'), name: 'EPBY'},
 ]);
 
-const ROUTE_AREA = centerMap({lat: 50.28, lon: 20.3}, 7.45);
+const ROUTE_AREA = centerMap({lat: 50.3, lon: 20.2}, 7.6);
 const PLANNER = 'map:planFlight';
 const BRIEFING = 'map:menu.Briefing';
 const WEATHER = 'map:menu.Weather';

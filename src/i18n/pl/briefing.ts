@@ -47,7 +47,7 @@ export default {
     cautions_other: '{{count}} ostrzeżenia o strefach',
     none: 'Nie wykryto konfliktów ze strefami',
     noneDetail: 'Dla planowanych wysokości i czasu',
-    first: 'Najpierw: {{crossing}}',
+    first: 'Pierwsza: {{crossing}}',
     crossing: {
       TAKE_OFF: '{{zone}} przy starcie',
       LANDING: '{{zone}} przy dolocie',
@@ -175,7 +175,7 @@ export default {
       title_many: 'Brak wolnej wysokości na odcinkach {{legs}}',
       title_other: 'Brak wolnej wysokości na odcinkach {{legs}}',
       detail:
-        'Żadna od MSA do {{altitude}} nie omija stref, licząc wznoszenie i zniżanie. Zmień czas lub trasę albo poproś o zgodę na wlot.',
+        'Żadna wysokość od MSA do {{altitude}} nie omija stref, z uwzględnieniem wznoszenia i zniżania. Zmień czas lub trasę albo poproś o zgodę na wlot.',
     },
     NO_MSA: {
       title_one: 'Brak propozycji dla odcinka {{legs}}',

@@ -80,7 +80,7 @@ export default {
     previous: 'Poprzedni punkt',
     next: 'Następny punkt',
     isNext: 'Następny',
-    direct: 'Prosto',
+    direct: 'DCT',
     directTo: 'Po prostej do {{point}}',
     cancelDirect: 'Wróć do planowanej trasy',
   },

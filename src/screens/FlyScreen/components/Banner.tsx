@@ -7,6 +7,7 @@ import {type ColorToken, FLOATING_SHADOW, useThemeColors} from '@/theme';
 
 const TONE_TOKENS = {
   alert: {background: 'alert', content: 'onAlert'},
+  caution: {background: 'cautionTint', content: 'caution'},
   danger: {background: 'dangerTint', content: 'danger'},
   neutral: {background: 'surface', content: 'foreground'},
 } satisfies Record<string, {background: ColorToken; content: ColorToken}>;

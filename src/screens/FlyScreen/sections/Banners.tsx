@@ -59,10 +59,10 @@ export function Banners({
         />
       )}
       {lookAhead?.gap && (
-        <Banner tone="neutral" icon={Info} title={t(`gap.${lookAhead.gap}`)} />
+        <Banner tone="caution" icon={Info} title={t(`gap.${lookAhead.gap}`)} />
       )}
       {selectedOption.isSuperseded && (
-        <Banner tone="neutral" icon={Info} title={t('superseded.message')}>
+        <Banner tone="caution" icon={Info} title={t('superseded.message')}>
           <BannerAction
             label={t('superseded.action')}
             onPress={() => updateSettings({selectedPlan: null})}
