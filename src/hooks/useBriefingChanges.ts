@@ -8,12 +8,14 @@ import {
   type ChangeInput,
   findChanges,
 } from '@/domain/briefing/changes';
+import {buildNotamList} from '@/domain/notam/notamList';
 import {ROUTE_FILTER} from '@/domain/notam/selection';
 import {findRouteStations} from '@/domain/weather/routeStations';
 
 import {useActiveRoute} from './useActiveRoute';
 import {useAirspace} from './useAirspace';
-import {useNotamList} from './useNotamList';
+import {useNotamSelection} from './useNotamSelection';
+import {useNow} from './useNow';
 import {useRouteAnalysis} from './useRouteAnalysis';
 import {useStations} from './useStations';
 
@@ -21,28 +23,37 @@ export interface BriefingChanges {
   /** Null if the active route has not been briefed; `changes` is then empty. */
   snapshot: BriefingSnapshot | null;
   changes: BriefingChange[];
-  /** Null without a leg. */
+  /** Null without a leg, or while nothing is compared. */
   input: ChangeInput | null;
 }
 
-/** The weather is loaded only for a briefed route, or with `needsWeather`. */
-export function useBriefingChanges(needsWeather = false): BriefingChanges {
+/** Loads the weather and compares only for a briefed route, or with `isBriefingOpen`. */
+export function useBriefingChanges(isBriefingOpen = false): BriefingChanges {
   const routeKey = useAtomValue(activeRouteKeyAtom);
   const lastSnapshot = useAtomValue(briefingSnapshotAtom);
   const snapshot = lastSnapshot?.routeKey === routeKey ? lastSnapshot : null;
   const {legs} = useActiveRoute();
   const {timeline} = useAirspace();
   const analysis = useRouteAnalysis();
-  const notams = useNotamList(ROUTE_FILTER).items;
-  const allStations = useStations(needsWeather || snapshot !== null).data
-    ?.stations;
+  const isNeeded = isBriefingOpen || snapshot !== null;
+  const notamSelection = useNotamSelection(ROUTE_FILTER);
+  const allStations = useStations(isNeeded).data?.stations;
+  const nowMs = useNow();
 
-  const input = useMemo(() => {
-    const stations = findRouteStations(allStations ?? [], legs).map(
-      ({station}) => station,
-    );
-    return analysis && {analysis, timeline, notams, stations};
-  }, [analysis, timeline, notams, allStations, legs]);
+  const input = useMemo(
+    () =>
+      isNeeded && analysis
+        ? {
+            analysis,
+            timeline,
+            notams: buildNotamList(notamSelection.items, legs, nowMs),
+            stations: findRouteStations(allStations ?? [], legs).map(
+              ({station}) => station,
+            ),
+          }
+        : null,
+    [isNeeded, analysis, timeline, notamSelection, allStations, legs, nowMs],
+  );
   const changes = useMemo(
     () => (input && snapshot ? findChanges(input, snapshot) : []),
     [input, snapshot],

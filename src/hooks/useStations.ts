@@ -1,15 +1,26 @@
+import memoizeOne from 'memoize-one';
 import {useMemo} from 'react';
 
 import {useAerodromes} from '@/api/useAerodromes';
 import type {Resource} from '@/api/useResource';
 import {useMetars, useTafs} from '@/api/useWeatherReports';
 import {buildStations, type Station} from '@/domain/weather/stations';
+import type {Aerodrome, WeatherReport} from '@/generated';
 
 export interface StationList {
   stations: Station[];
   /** False when the TAFs never arrived, so a station without one may still have one. */
   hasTafData: boolean;
 }
+
+// Memoised per module, so that each report is decoded once for all components.
+const getStations = memoizeOne(
+  (
+    metars: WeatherReport[],
+    tafs: WeatherReport[] | undefined,
+    aerodromes: Aerodrome[],
+  ): Station[] => buildStations([...metars, ...(tafs ?? [])], aerodromes),
+);
 
 /** Every station with its decoded METAR and TAF. `asOfMs` is that of the METARs. */
 export function useStations(isEnabled = true): Resource<StationList> {
@@ -21,9 +32,12 @@ export function useStations(isEnabled = true): Resource<StationList> {
     if (!isEnabled || !metars.data || !aerodromes.data) {
       return undefined;
     }
-    const reports = [...metars.data.reports, ...(tafs.data?.reports ?? [])];
     return {
-      stations: buildStations(reports, aerodromes.data.aerodromes),
+      stations: getStations(
+        metars.data.reports,
+        tafs.data?.reports,
+        aerodromes.data.aerodromes,
+      ),
       hasTafData: Boolean(tafs.data?.asOfUtc),
     };
   }, [isEnabled, metars.data, tafs.data, aerodromes.data]);

@@ -5,7 +5,7 @@ import {useEffect, useMemo} from 'react';
 import {createTerrainLoader} from '@/api/terrainLoader';
 import {useTerrainIndex} from '@/api/useTerrainIndex';
 import {terrainAtom, terrainStatusAtom} from '@/atoms/terrain';
-import {getLegTileKeys} from '@/domain/terrain';
+import {getRouteTileKeys} from '@/domain/terrain';
 import {usePlatformServices} from '@/platform/PlatformServicesContext';
 
 import {useActiveRoute} from './useActiveRoute';
@@ -26,13 +26,7 @@ export function useTerrainDownload(): void {
     () => createTerrainLoader(fileStorage, apiUrl, setTerrain),
     [fileStorage, apiUrl, setTerrain],
   );
-  const priorityKeys = useMemo(
-    () =>
-      points
-        .slice(1)
-        .flatMap((to, legIndex) => getLegTileKeys(points[legIndex], to)),
-    [points],
-  );
+  const priorityKeys = useMemo(() => getRouteTileKeys(points), [points]);
 
   useEffect(() => {
     if (tiles === undefined || cellsPerDegree === undefined) {

@@ -2,8 +2,7 @@ import {useAtomValue} from 'jotai';
 import {useMemo} from 'react';
 
 import {notamReadStateAtom} from '@/atoms/notams';
-import {getNotamCategory} from '@/domain/notam/category';
-import {isUnread} from '@/domain/notam/readState';
+import {countUnread} from '@/domain/notam/readState';
 
 import {useDefaultNotamFilter} from './useDefaultNotamFilter';
 import {useNotamSelection} from './useNotamSelection';
@@ -15,11 +14,7 @@ export function useUnreadNotamCount(): number {
   const readState = useAtomValue(notamReadStateAtom);
   const nowMs = useNow();
   return useMemo(
-    () =>
-      items.filter(
-        ({notam}) =>
-          isUnread(readState, notam) && getNotamCategory(notam, nowMs) !== null,
-      ).length,
+    () => countUnread(readState, items, nowMs),
     [items, readState, nowMs],
   );
 }

@@ -7,6 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {profileSizeAtom} from '@/atoms/profileSize';
+import {useValueWhileFocused} from '@/hooks/useValueWhileFocused';
 import {AltitudeSheet} from '@/modals/AltitudeSheet';
 
 import {IconButton} from '../IconButton';
@@ -30,7 +31,9 @@ export function ProfilePanel({
   minPlotHeight = 0,
 }: ProfilePanelProps): ReactElement | null {
   const {t} = useTranslation('profile');
-  const analysis = useProfileAnalysis(aircraft?.distanceNm);
+  const analysis = useValueWhileFocused(
+    useProfileAnalysis(aircraft?.distanceNm),
+  );
   const [size, setSize] = useAtom(profileSizeAtom);
   const [isAltitudeSheetVisible, setIsAltitudeSheetVisible] = useState(false);
   const isExpanded = size === 'EXPANDED';

@@ -4,7 +4,6 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useNavPoints} from '@/api/useNavPoints';
-import {activeRouteAtom} from '@/atoms/route';
 import {terrainStatusAtom} from '@/atoms/terrain';
 import {truncateLabel} from '@/domain/mapOverlays';
 import {
@@ -20,6 +19,7 @@ import {
   thinPointsOnRoute,
   toY,
 } from '@/domain/profile';
+import {listLegPoints} from '@/domain/route/legs';
 import type {RouteAnalysis} from '@/domain/routeAnalysis';
 import {convertFromDisplayUnit, convertToDisplayUnit} from '@/domain/units';
 import {DAY_MS} from '@/domain/time';
@@ -58,8 +58,14 @@ export function useProfileLayout(
 ): ProfileLayout {
   const {t} = useTranslation(['profile', 'airspace']);
   const formatters = useFormatters();
-  const {points} = useAtomValue(activeRouteAtom);
-  const isTerrainLoading = useAtomValue(terrainStatusAtom) === 'LOADING';
+  const points = useMemo(
+    () => listLegPoints(analysis.legs.map(({leg}) => leg)),
+    [analysis],
+  );
+  // The status changes twice after each edit, and matters only where terrain is missing.
+  const isTerrainLoading =
+    useAtomValue(terrainStatusAtom) === 'LOADING' &&
+    analysis.legs.some(({terrain}) => terrain.elevationsFt.includes(null));
   const navPoints = useNavPoints().data?.navPoints;
   const allPointsOnRoute = useMemo(
     () => findPointsAlongRoute(navPoints ?? [], points),

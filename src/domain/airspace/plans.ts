@@ -167,17 +167,20 @@ export function getReservations(
   window: TimeWindow,
 ): Reservation[] {
   const reservations: Reservation[] = [];
-  for (const segment of timeline) {
+  for (let index = 0; index < timeline.length; index++) {
+    const segment = timeline[index];
     const candidates = segment.plan.reservationsByZoneId.get(zoneId);
-    if (candidates && overlapsWindow(segment, window)) {
-      reservations.push(
-        ...candidates.filter(
-          reservation =>
-            overlapsWindow(reservation, window) &&
-            reservation.fromMs < segment.toMs &&
-            reservation.toMs > segment.fromMs,
-        ),
-      );
+    if (!candidates || !overlapsWindow(segment, window)) {
+      continue;
+    }
+    for (const reservation of candidates) {
+      if (
+        overlapsWindow(reservation, window) &&
+        reservation.fromMs < segment.toMs &&
+        reservation.toMs > segment.fromMs
+      ) {
+        reservations.push(reservation);
+      }
     }
   }
   return reservations;

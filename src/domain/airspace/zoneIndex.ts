@@ -2,13 +2,13 @@ import Flatbush from 'flatbush';
 
 import {
   type BoundingBox,
-  densifyLeg,
   type DistanceRange,
   expandBoundingBox,
   findRangesInGeometry,
   getBoundingBox,
   getDistanceToBoundaryNm,
   getGeometryBoundingBox,
+  getLegBoundingBox,
   isInGeometry,
   type Position,
   type PreparedGeometry,
@@ -38,10 +38,6 @@ export type NearbyZone = {
 
 /** Applied before any geometry is tested. */
 export type ZoneFilter = (zone: AirspaceZone) => boolean;
-
-/** A great circle stays within `LEG_BOX_MARGIN_NM` of a chord this long, up to 70° latitude. */
-const LEG_BOX_STEP_NM = 50;
-const LEG_BOX_MARGIN_NM = 0.3;
 
 // Keyed by geometry, so that a rebuilt index reuses the work for unchanged zones.
 const boundingBoxes = new WeakMap<Geometry, BoundingBox>();
@@ -128,10 +124,7 @@ export function findZoneCrossings(
   filter?: ZoneFilter,
 ): ZoneCrossing[] {
   const leg = prepareLeg(from, to);
-  const box = expandBoundingBox(
-    getBoundingBox(densifyLeg(from, to, LEG_BOX_STEP_NM)),
-    LEG_BOX_MARGIN_NM,
-  );
+  const box = getLegBoundingBox(from, to);
   const crossings: ZoneCrossing[] = [];
   for (const zone of findZonesInBox(index, box, filter)) {
     for (const range of findRangesInGeometry(leg, getPreparedGeometry(zone))) {

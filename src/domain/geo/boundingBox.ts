@@ -8,6 +8,18 @@ export type BoundingBox = {
   east: number;
 };
 
+/** Changes `box` so that it contains the position. */
+export function extendBoundingBox(
+  box: BoundingBox,
+  lat: number,
+  lon: number,
+): void {
+  box.south = lat < box.south ? lat : box.south;
+  box.west = lon < box.west ? lon : box.west;
+  box.north = lat > box.north ? lat : box.north;
+  box.east = lon > box.east ? lon : box.east;
+}
+
 /** The box of no positions is inverted, so it contains and intersects nothing. */
 export function getBoundingBox(positions: readonly Position[]): BoundingBox {
   const box = {
@@ -16,12 +28,7 @@ export function getBoundingBox(positions: readonly Position[]): BoundingBox {
     north: -Infinity,
     east: -Infinity,
   };
-  for (const {lat, lon} of positions) {
-    box.south = Math.min(box.south, lat);
-    box.west = Math.min(box.west, lon);
-    box.north = Math.max(box.north, lat);
-    box.east = Math.max(box.east, lon);
-  }
+  positions.forEach(({lat, lon}) => extendBoundingBox(box, lat, lon));
   return box;
 }
 

@@ -1,4 +1,8 @@
-import {type BoundingBox, getBoundingBox} from './boundingBox';
+import {
+  type BoundingBox,
+  extendBoundingBox,
+  getBoundingBox,
+} from './boundingBox';
 import {NM_PER_DEGREE, type Position, toRadians} from './position';
 
 /** A closed GeoJSON ring of `[lon, lat]`. Its edges are straight in degrees. */
@@ -15,14 +19,14 @@ export function getPolygons(geometry: AreaGeometry): Ring[][] {
     : geometry.coordinates;
 }
 
-export function toPositions(ring: Ring): Position[] {
-  return ring.map(vertex => ({lat: vertex[1], lon: vertex[0]}));
-}
-
 export function getGeometryBoundingBox(geometry: AreaGeometry): BoundingBox {
-  return getBoundingBox(
-    getPolygons(geometry).flatMap(rings => toPositions(rings[0] ?? [])),
-  );
+  const box = getBoundingBox([]);
+  for (const [outline = []] of getPolygons(geometry)) {
+    for (let index = 0; index < outline.length; index++) {
+      extendBoundingBox(box, outline[index][1], outline[index][0]);
+    }
+  }
+  return box;
 }
 
 /** Whether the edge crosses the ray that runs east from `lon`, `lat` (even-odd rule). */

@@ -1,4 +1,9 @@
 import {
+  type BoundingBox,
+  expandBoundingBox,
+  getBoundingBox,
+} from './boundingBox';
+import {
   EARTH_RADIUS_NM,
   getAngleDifferenceDeg,
   normalizeDegrees,
@@ -6,6 +11,10 @@ import {
   toDegrees,
   toRadians,
 } from './position';
+
+/** A great circle stays within `MAX_CHORD_OFFSET_NM` of a chord this long, up to 70° latitude. */
+const CHORD_LENGTH_NM = 50;
+const MAX_CHORD_OFFSET_NM = 0.3;
 
 /** Great-circle distance (haversine). */
 export function getDistanceNm(from: Position, to: Position): number {
@@ -122,4 +131,16 @@ export function densifyLeg(
   }
   positions.push(to);
   return positions;
+}
+
+/** Contains everything within `marginNm` of the great circle `from`–`to`. */
+export function getLegBoundingBox(
+  from: Position,
+  to: Position,
+  marginNm = 0,
+): BoundingBox {
+  return expandBoundingBox(
+    getBoundingBox(densifyLeg(from, to, CHORD_LENGTH_NM)),
+    marginNm + MAX_CHORD_OFFSET_NM,
+  );
 }

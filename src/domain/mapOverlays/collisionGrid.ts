@@ -35,35 +35,53 @@ export class CollisionGrid {
   private readonly cells = new Map<number, Rect[]>();
 
   isFree(rect: Rect): boolean {
-    return getCellKeys(rect).every(
-      key => !this.cells.get(key)?.some(other => doRectsOverlap(rect, other)),
-    );
+    for (
+      let row = toCellIndex(rect.top);
+      row * CELL_SIZE_PT <= rect.bottom;
+      row++
+    ) {
+      for (
+        let column = toCellIndex(rect.left);
+        column * CELL_SIZE_PT <= rect.right;
+        column++
+      ) {
+        const cell = this.cells.get(row * ROW_STRIDE + column);
+        for (let index = 0; cell && index < cell.length; index++) {
+          if (doRectsOverlap(rect, cell[index])) {
+            return false;
+          }
+        }
+      }
+    }
+    return true;
   }
 
   add(rect: Rect): void {
-    for (const key of getCellKeys(rect)) {
-      const cell = this.cells.get(key);
-      if (cell) {
-        cell.push(rect);
-      } else {
-        this.cells.set(key, [rect]);
+    for (
+      let row = toCellIndex(rect.top);
+      row * CELL_SIZE_PT <= rect.bottom;
+      row++
+    ) {
+      for (
+        let column = toCellIndex(rect.left);
+        column * CELL_SIZE_PT <= rect.right;
+        column++
+      ) {
+        this.getCell(row * ROW_STRIDE + column).push(rect);
       }
     }
   }
+
+  private getCell(key: number): Rect[] {
+    let cell = this.cells.get(key);
+    if (!cell) {
+      cell = [];
+      this.cells.set(key, cell);
+    }
+    return cell;
+  }
 }
 
-function getCellKeys(rect: Rect): number[] {
-  const keys: number[] = [];
-  const firstColumn = Math.floor(rect.left / CELL_SIZE_PT);
-  const firstRow = Math.floor(rect.top / CELL_SIZE_PT);
-  for (let row = firstRow; row * CELL_SIZE_PT <= rect.bottom; row++) {
-    for (
-      let column = firstColumn;
-      column * CELL_SIZE_PT <= rect.right;
-      column++
-    ) {
-      keys.push(row * ROW_STRIDE + column);
-    }
-  }
-  return keys;
+function toCellIndex(coordinatePt: number): number {
+  return Math.floor(coordinatePt / CELL_SIZE_PT);
 }

@@ -30,7 +30,6 @@ export function findSnapPoint(
   const nearest = candidates
     .map(point => ({point, distanceNm: getDistanceNm(position, point)}))
     .filter(({distanceNm}) => distanceNm <= radiusNm)
-    .sort((first, second) => first.distanceNm - second.distanceNm)
-    .at(0);
+    .sort((first, second) => first.distanceNm - second.distanceNm)[0];
   return nearest?.point ?? null;
 }

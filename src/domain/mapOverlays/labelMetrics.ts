@@ -29,15 +29,25 @@ function getCharacterWidth(character: string): number {
   return character === character.toLowerCase() ? 0.62 : 0.68;
 }
 
+/** The same labels are measured after every pan and route edit. */
+const widthsEmByText = new Map<string, number>();
+
 function estimateTextWidth(text: string, fontSize: number): number {
-  let widthEm = 0;
-  for (const character of text) {
-    widthEm += getCharacterWidth(character);
+  let widthEm = widthsEmByText.get(text);
+  if (widthEm === undefined) {
+    widthEm = [...text].reduce(
+      (sum, character) => sum + getCharacterWidth(character),
+      0,
+    );
+    widthsEmByText.set(text, widthEm);
   }
   return Math.ceil(widthEm * fontSize);
 }
 
 export function truncateLabel(text: string): string {
+  if (text.length <= MAX_LABEL_LENGTH) {
+    return text;
+  }
   const characters = [...text];
   return characters.length > MAX_LABEL_LENGTH
     ? `${characters

@@ -16,8 +16,18 @@ export class LineMask {
   }
 
   addPath(path: readonly ScreenPoint[]): void {
+    const {left, top, right, bottom} = this.area;
     for (let index = 1; index < path.length; index++) {
-      this.addSegment(path[index - 1], path[index]);
+      const start = path[index - 1];
+      const end = path[index];
+      const isOutside =
+        (start.x < left && end.x < left) ||
+        (start.x > right && end.x > right) ||
+        (start.y < top && end.y < top) ||
+        (start.y > bottom && end.y > bottom);
+      if (!isOutside) {
+        this.addSegment(start, end);
+      }
     }
   }
 
@@ -37,8 +47,9 @@ export class LineMask {
     );
     const endRow = Math.min(rowCount, (rect.bottom - area.top) / CELL_SIZE_PT);
     for (let row = firstRow; row < endRow; row++) {
-      for (let column = firstColumn; column < endColumn; column++) {
-        if (cells[row * columnCount + column] === 1) {
+      const end = row * columnCount + endColumn;
+      for (let index = row * columnCount + firstColumn; index < end; index++) {
+        if (cells[index] === 1) {
           return false;
         }
       }

@@ -14,8 +14,7 @@ function getHeadingDeg(runway: Runway): number {
 export function getMainRunway({runways}: Aerodrome): MainRunway | null {
   const runway = runways
     .filter(candidate => Number.isFinite(getHeadingDeg(candidate)))
-    .sort((first, second) => (second.lengthM ?? 0) - (first.lengthM ?? 0))
-    .at(0);
+    .sort((first, second) => (second.lengthM ?? 0) - (first.lengthM ?? 0))[0];
   return runway
     ? {
         headingDeg: getHeadingDeg(runway),

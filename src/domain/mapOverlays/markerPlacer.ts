@@ -137,8 +137,8 @@ export class MarkerPlacer {
     );
     const option =
       unclippedOptions.find(({rect}) => isOpaque || !this.crossesEdge(rect)) ??
-      unclippedOptions.at(0) ??
-      freeOptions.at(0);
+      unclippedOptions[0] ??
+      freeOptions[0];
     if (!option) {
       return createSymbolLayout(symbolRadius, null);
     }

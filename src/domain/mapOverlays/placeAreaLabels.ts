@@ -31,6 +31,8 @@ const MIN_ZOOM_BY_STATE: Record<ActivityState, number> = {
 const MIN_OUTSIDE_LABEL_ZOOM = 8.4;
 const OUTSIDE_LABEL_GAP_PT = 5;
 const MIN_LABELLED_SIZE_PT = 8;
+/** A name over the shortest limits. */
+const MIN_ZONE_LABEL_SIZE = getTextLabelSize(['', 'GND–0']);
 const MAX_ZONE_LABEL_COUNT = 24;
 
 const FRACTIONS = [0.5, 0.35, 0.65, 0.2, 0.8, 0.05, 0.95];
@@ -55,16 +57,15 @@ function projectBoundingBox(
   placer: MarkerPlacer,
   {south, west, north, east}: BoundingBox,
 ): Rect {
-  const corners = [south, north].flatMap(lat =>
-    [west, east].map(lon => placer.project({lat, lon})),
-  );
-  const xs = corners.map(({x}) => x);
-  const ys = corners.map(({y}) => y);
+  const first = placer.project({lat: south, lon: west});
+  const second = placer.project({lat: south, lon: east});
+  const third = placer.project({lat: north, lon: east});
+  const fourth = placer.project({lat: north, lon: west});
   return {
-    left: Math.min(...xs),
-    top: Math.min(...ys),
-    right: Math.max(...xs),
-    bottom: Math.max(...ys),
+    left: Math.min(first.x, second.x, third.x, fourth.x),
+    top: Math.min(first.y, second.y, third.y, fourth.y),
+    right: Math.max(first.x, second.x, third.x, fourth.x),
+    bottom: Math.max(first.y, second.y, third.y, fourth.y),
   };
 }
 
@@ -97,14 +98,16 @@ function findInsidePoint(
   if (width < 0 || height < 0) {
     return undefined;
   }
-  return CANDIDATE_FRACTIONS.map(({x, y}) => ({
-    x: left + x * width,
-    y: top + y * height,
-  })).find(
-    point =>
+  for (const {x, y} of CANDIDATE_FRACTIONS) {
+    const point = {x: left + x * width, y: top + y * height};
+    if (
       isClear(placer, point, size) &&
-      isInGeometry(getPositionAt(placer.viewport, point), geometry),
-  );
+      isInGeometry(getPositionAt(placer.viewport, point), geometry)
+    ) {
+      return point;
+    }
+  }
+  return undefined;
 }
 
 function findOutsidePoint(
@@ -130,6 +133,15 @@ function isLabelCandidate(placer: MarkerPlacer, rect: Rect): boolean {
     !placer.isFull &&
     rect.right - rect.left >= MIN_LABELLED_SIZE_PT &&
     doRectsOverlap(rect, placer.screen)
+  );
+}
+
+/** Rules out most zones of a wide view before their text is formatted and measured. */
+function canHoldZoneLabel(placer: MarkerPlacer, rect: Rect): boolean {
+  return (
+    placer.viewport.camera.zoom >= MIN_OUTSIDE_LABEL_ZOOM ||
+    (rect.right - rect.left >= MIN_ZONE_LABEL_SIZE.width &&
+      rect.bottom - rect.top >= MIN_ZONE_LABEL_SIZE.height)
   );
 }
 
@@ -190,7 +202,7 @@ export function placeZoneLabels(
       continue;
     }
     const rect = projectBoundingBox(placer, getZoneBoundingBox(zone));
-    if (isLabelCandidate(placer, rect)) {
+    if (isLabelCandidate(placer, rect) && canHoldZoneLabel(placer, rect)) {
       const name = truncateLabel(
         LEADING_DESIGNATOR_PATTERN.exec(zone.name)?.[0] ?? zone.name,
       );

@@ -5,9 +5,10 @@ import {
   type AreaGeometry,
   type Position,
   type Ring,
+  toRadians,
 } from '@/domain/geo';
 
-import {toWorldPoint, type ScreenPoint} from './viewport';
+import {toWorldPoint, type ScreenPoint, WORLD_SIZE_PT} from './viewport';
 
 /** A position with its Web Mercator coordinates at zoom 0. */
 export type Vertex = Position & ScreenPoint;
@@ -23,16 +24,25 @@ const MIN_RING_LENGTH = 4;
 
 const shapesByGeometry = new WeakMap<AreaGeometry, PolygonShape[][]>();
 
-function toVertex([lon, lat]: number[]): Vertex {
+function toVertex({lat, lon}: Position): Vertex {
   const {x, y} = toWorldPoint({lat, lon});
   return {lat, lon, x, y};
 }
 
-function simplifyRing(ring: Ring, tolerance: number): Vertex[] {
-  const vertices = ring.map(toVertex);
+/** Simplifies in degrees of longitude, with the Mercator scale of the first vertex, and projects only what remains. */
+function simplifyRing(ring: Ring, toleranceDeg: number): Vertex[] {
+  const latScale = 1 / Math.cos(toRadians(ring[0]?.[1] ?? 0));
+  const points = ring.map(vertex => ({
+    lat: vertex[1],
+    lon: vertex[0],
+    x: vertex[0],
+    y: vertex[1] * latScale,
+  }));
   // simplify-js returns a subset of the objects that it receives.
-  const simplified = simplify(vertices, tolerance) as Vertex[];
-  return simplified.length < MIN_RING_LENGTH ? vertices : simplified;
+  const simplified = simplify(points, toleranceDeg) as typeof points;
+  return (simplified.length < MIN_RING_LENGTH ? points : simplified).map(
+    toVertex,
+  );
 }
 
 /** The result keeps its identity for one geometry within one whole zoom level. */
@@ -43,10 +53,10 @@ export function simplifyGeometry(
   const level = Math.ceil(zoom);
   const shapesByLevel = shapesByGeometry.get(geometry) ?? [];
   if (!shapesByLevel[level]) {
-    const tolerance = TOLERANCE_PT / 2 ** level;
+    const toleranceDeg = (TOLERANCE_PT * 360) / (WORLD_SIZE_PT * 2 ** level);
     shapesByLevel[level] = getPolygons(geometry).map(rings => {
       const [outline, ...holes] = rings.map(ring =>
-        simplifyRing(ring, tolerance),
+        simplifyRing(ring, toleranceDeg),
       );
       return {outline, holes};
     });

@@ -55,7 +55,7 @@ export const POLAND_CAMERA: MapCamera = {
   headingDeg: 0,
 };
 
-const WORLD_SIZE_PT = 256;
+export const WORLD_SIZE_PT = 256;
 const MIN_FIT_SIZE_PT = 80;
 
 /** Web Mercator coordinates at zoom 0; multiply by 2^zoom to get points. */

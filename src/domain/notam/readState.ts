@@ -3,7 +3,7 @@ import {z} from 'zod';
 import {DAY_MS} from '@/domain/time';
 import type {Notam} from '@/generated';
 
-import {NOTAM_CATEGORIES} from './category';
+import {getNotamCategory, NOTAM_CATEGORIES} from './category';
 import type {NotamCategory} from './category';
 
 /** A withdrawn NOTAM's mark is kept this long, in case a provider fault hid it only briefly. */
@@ -40,6 +40,17 @@ export function isUnread(
     readMsById[id] === undefined &&
     (idPl === null || readMsById[idPl] === undefined)
   );
+}
+
+export function countUnread(
+  state: NotamReadState,
+  items: readonly {notam: Notam}[],
+  nowMs: number,
+): number {
+  return items.filter(
+    ({notam}) =>
+      isUnread(state, notam) && getNotamCategory(notam, nowMs) !== null,
+  ).length;
 }
 
 export function markAsRead(

@@ -1,13 +1,16 @@
 import {
-  densifyLeg,
-  doBoundingBoxesIntersect,
+  createLegCache,
   expandBoundingBox,
-  getBoundingBox,
   getDistanceNm,
+  getDistanceToLegNm,
+  getLegBoundingBox,
+  isInBoundingBox,
+  type LegEnds,
+  listLegEnds,
+  type Position,
 } from '@/domain/geo';
-import type {Position} from '@/domain/geo';
 import type {Leg} from '@/domain/route/legs';
-import {findNearestLeg, getFlightWindow} from '@/domain/route/proximity';
+import {getFlightWindow} from '@/domain/route/proximity';
 import type {RoutePoint} from '@/domain/route/route';
 import type {Aerodrome, Notam, NotamCircle} from '@/generated';
 
@@ -15,9 +18,6 @@ import {isInEffectDuring} from './schedule';
 
 export const POLISH_FIR_CODE = 'EPWW';
 const RELEVANT_DISTANCE_NM = 5;
-const LEG_SAMPLE_STEP_NM = 50;
-/** Covers the bulge of a great circle between two samples. */
-const BOX_MARGIN_NM = 1;
 
 export type NotamRelation =
   /** Issued for one of the selected aerodromes. */
@@ -50,26 +50,50 @@ export function listRouteIcaoCodes(
   return Array.from(new Set(codes));
 }
 
+/** The distance from the leg to the centre of each circle that can be within `RELEVANT_DISTANCE_NM` of it. */
+function measureCircleDistancesNm(
+  notams: readonly Notam[],
+  {from, to}: LegEnds,
+): Map<NotamCircle, number> {
+  const legBox = getLegBoundingBox(from, to);
+  const distancesNm = new Map<NotamCircle, number>();
+  notams.forEach(({qCircle, firWide}) => {
+    // Most circles are far from the leg, and testing a box costs much less than measuring.
+    if (
+      qCircle &&
+      !firWide &&
+      isInBoundingBox(
+        qCircle,
+        expandBoundingBox(legBox, qCircle.radiusNm + RELEVANT_DISTANCE_NM),
+      )
+    ) {
+      distancesNm.set(qCircle, getDistanceToLegNm(qCircle, from, to));
+    }
+  });
+  return distancesNm;
+}
+
+const getCircleDistancesByLeg = createLegCache(measureCircleDistancesNm);
+
 export function findRouteNotams(
   notams: readonly Notam[],
   points: readonly Position[],
   icaoCodes: readonly string[],
 ): RelevantNotam[] {
-  const legBoxes = points
-    .slice(1)
-    .map((to, index) =>
-      getBoundingBox(densifyLeg(points[index], to, LEG_SAMPLE_STEP_NM)),
-    );
-  return findRelevantNotams(notams, icaoCodes, circle => {
-    // Most circles are far from every leg, and comparing boxes costs much less than measuring.
-    const searchBox = expandBoundingBox(
-      getBoundingBox([circle]),
-      circle.radiusNm + RELEVANT_DISTANCE_NM + BOX_MARGIN_NM,
-    );
-    return legBoxes.some(box => doBoundingBoxesIntersect(box, searchBox))
-      ? findNearestLeg(circle, points)
-      : null;
-  });
+  const nearestLegs = new Map<NotamCircle, Proximity>();
+  getCircleDistancesByLeg(notams, listLegEnds(points)).forEach(
+    (distancesNm, legIndex) =>
+      distancesNm.forEach((distanceNm, circle) => {
+        if (distanceNm < (nearestLegs.get(circle)?.distanceNm ?? Infinity)) {
+          nearestLegs.set(circle, {distanceNm, legIndex});
+        }
+      }),
+  );
+  return findRelevantNotams(
+    notams,
+    icaoCodes,
+    circle => nearestLegs.get(circle) ?? null,
+  );
 }
 
 export function findAerodromeNotams(

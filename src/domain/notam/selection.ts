@@ -46,10 +46,8 @@ export function selectNotams(
     }
     case 'ROUTE_AREAS':
       return {
-        items: findRouteNotams(
-          filterByLocation(notams, POLISH_FIR_CODE),
-          routePoints,
-          [],
+        items: findRouteNotams(notams, routePoints, []).filter(({notam}) =>
+          notam.locations.includes(POLISH_FIR_CODE),
         ),
         icaoCodes: [],
       };

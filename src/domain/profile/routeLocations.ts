@@ -1,11 +1,12 @@
 import {
-  expandBoundingBox,
-  getBoundingBox,
-  densifyLeg,
+  createLegCache,
   getDistanceNm,
+  getLegBoundingBox,
   getTrackOffset,
   interpolatePosition,
   isInBoundingBox,
+  type LegEnds,
+  listLegEnds,
   type Position,
 } from '@/domain/geo';
 import {
@@ -28,35 +29,41 @@ export type RouteLocation = {
 };
 
 const MAX_OFFSET_NM = 2;
-const BOX_STEP_NM = 20;
+
+/** `routeNm` is from the start of the leg. */
+function findPointsAlongLeg(
+  navPoints: readonly NavPoint[],
+  {from, to}: LegEnds,
+): PointOnRoute[] {
+  const lengthNm = getDistanceNm(from, to);
+  const box = getLegBoundingBox(from, to, MAX_OFFSET_NM);
+  return navPoints
+    .filter(navPoint => isInBoundingBox(navPoint, box))
+    .flatMap(navPoint => {
+      const {alongTrackNm, crossTrackNm} = getTrackOffset(navPoint, from, to);
+      return Math.abs(crossTrackNm) <= MAX_OFFSET_NM &&
+        alongTrackNm >= 0 &&
+        alongTrackNm <= lengthNm
+        ? {navPoint, routeNm: alongTrackNm}
+        : [];
+    });
+}
+
+const getPointsByLeg = createLegCache(findPointsAlongLeg);
 
 /** The VFR points, IFR points and navaids that the route passes within 2 NM. */
 export function findPointsAlongRoute(
   navPoints: readonly NavPoint[],
   routePoints: readonly Position[],
 ): PointOnRoute[] {
+  const legs = listLegEnds(routePoints);
   const points: PointOnRoute[] = [];
   let startNm = 0;
-  routePoints.slice(1).forEach((to, legIndex) => {
-    const from = routePoints[legIndex];
-    const lengthNm = getDistanceNm(from, to);
-    const box = expandBoundingBox(
-      getBoundingBox(densifyLeg(from, to, BOX_STEP_NM)),
-      MAX_OFFSET_NM,
+  getPointsByLeg(navPoints, legs).forEach((legPoints, legIndex) => {
+    legPoints.forEach(({navPoint, routeNm}) =>
+      points.push({navPoint, routeNm: startNm + routeNm}),
     );
-    for (const navPoint of navPoints.filter(point =>
-      isInBoundingBox(point, box),
-    )) {
-      const {alongTrackNm, crossTrackNm} = getTrackOffset(navPoint, from, to);
-      if (
-        Math.abs(crossTrackNm) <= MAX_OFFSET_NM &&
-        alongTrackNm >= 0 &&
-        alongTrackNm <= lengthNm
-      ) {
-        points.push({navPoint, routeNm: startNm + alongTrackNm});
-      }
-    }
-    startNm += lengthNm;
+    startNm += getDistanceNm(legs[legIndex].from, legs[legIndex].to);
   });
   return points;
 }

@@ -64,6 +64,10 @@ export function calculateLegs(
   return legs;
 }
 
+export function listLegPoints(legs: readonly Leg[]): RoutePoint[] {
+  return [...legs.slice(0, 1).map(leg => leg.from), ...legs.map(leg => leg.to)];
+}
+
 export function calculateTotals(legs: readonly Leg[]): RouteTotals {
   return {
     distanceNm: legs.reduce((sum, leg) => sum + leg.distanceNm, 0),

@@ -4,14 +4,17 @@ import {
   type ZoneCrossing,
   type ZoneIndex,
 } from '@/domain/airspace';
-import {getDistanceNm, mergeRanges, type Position} from '@/domain/geo';
+import {
+  createLegCache,
+  getDistanceNm,
+  type LegEnds,
+  mergeRanges,
+} from '@/domain/geo';
 import {
   calculateLegTerrain,
   type LegTerrain,
   type Terrain,
 } from '@/domain/terrain';
-
-export type LegEnds = {from: Position; to: Position};
 
 export type LegAirspace = {
   /** Without FIR and FIS sectors. */
@@ -45,25 +48,6 @@ function findLegAirspace(index: ZoneIndex, {from, to}: LegEnds): LegAirspace {
     crossings: crossings.filter(({zone}) => !isInformationZone(zone)),
     fisCrossings: crossings.filter(({zone}) => zone.type === 'FIS'),
     leavesFir: getDistanceNm(from, to) - insideFirNm > FIR_TOLERANCE_NM,
-  };
-}
-
-/** Keeps the values of the latest call's legs for as long as `source` is the same. */
-function createLegCache<Source, Value>(
-  calculateValue: (source: Source, leg: LegEnds) => Value,
-): (source: Source, legs: readonly LegEnds[]) => Value[] {
-  let cachedSource: Source | undefined;
-  let valuesByKey = new Map<string, Value>();
-  return (source, legs) => {
-    const previous = source === cachedSource ? valuesByKey : undefined;
-    cachedSource = source;
-    valuesByKey = new Map();
-    return legs.map(leg => {
-      const key = `${leg.from.lat},${leg.from.lon},${leg.to.lat},${leg.to.lon}`;
-      const value = previous?.get(key) ?? calculateValue(source, leg);
-      valuesByKey.set(key, value);
-      return value;
-    });
   };
 }
 

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import {getDestination, getDistanceToLegNm, type Position} from '@/domain/geo';
 
 import {CELLS_PER_DEGREE, createTerrain} from '../../../test/fixtures/airspace';
-import {calculateMsaFt, getLegTileKeys, toMsaFt} from './corridor';
+import {calculateMsaFt, getRouteTileKeys, toMsaFt} from './corridor';
 import {calculateLegTerrain} from './legTerrain';
 import {
   decodeTile,
@@ -141,7 +141,10 @@ describe('terrain samples', () => {
 
   it('needs the neighbouring tile within 5 NM of the leg', () => {
     expect(
-      getLegTileKeys({lat: 51.3, lon: 20.9}, {lat: 51.7, lon: 20.9}),
+      getRouteTileKeys([
+        {lat: 51.3, lon: 20.9},
+        {lat: 51.7, lon: 20.9},
+      ]),
     ).toEqual([getTileKey(51, 20), getTileKey(51, 21)]);
   });
 

@@ -3,6 +3,8 @@ import {
   getBearingDeg,
   getBoundingBox,
   getDestination,
+  getLegBoundingBox,
+  listLegEnds,
   type Position,
 } from '@/domain/geo';
 
@@ -138,10 +140,14 @@ export function calculateMsaFt(
   return highestFt === null ? null : toMsaFt(highestFt);
 }
 
-/** The tiles that the leg's MSA and profile can read. */
-export function getLegTileKeys(from: Position, to: Position): number[] {
-  const keys = getCorridorSections(from, to).flatMap(section =>
-    getTileKeysInBox(getBoundingBox(section)),
-  );
+/** The tiles that the route's MSA and profile can read. */
+export function getRouteTileKeys(points: readonly Position[]): number[] {
+  const keys = listLegEnds(points)
+    .flatMap(({from, to}) =>
+      listLegEnds(densifyLeg(from, to, SECTION_LENGTH_NM)),
+    )
+    .flatMap(({from, to}) =>
+      getTileKeysInBox(getLegBoundingBox(from, to, OUTLINE_RADIUS_NM)),
+    );
   return [...new Set(keys)];
 }

@@ -1,5 +1,5 @@
 import {getDistanceToLegNm} from '@/domain/geo';
-import type {Leg} from '@/domain/route/legs';
+import {type Leg, listLegPoints} from '@/domain/route/legs';
 import {findNearestLeg, getPassingTimeMs} from '@/domain/route/proximity';
 import {MINUTE_MS, type TimeWindow} from '@/domain/time';
 
@@ -47,10 +47,7 @@ export function findRouteStations(
       .forEach(station => addPassing(station, getPassingTimeMs(station, leg)));
   }
 
-  const points = [
-    ...legs.slice(0, 1).map(leg => leg.from),
-    ...legs.map(leg => leg.to),
-  ];
+  const points = listLegPoints(legs);
   return Array.from(passingTimesByStation)
     .flatMap(([station, timesMs]) => {
       const nearestLeg = findNearestLeg(station, points);

@@ -18,6 +18,7 @@ import {useAirspace} from '@/hooks/useAirspace';
 import {useFormatters} from '@/hooks/useFormatters';
 import {usePlanView} from '@/hooks/usePlanView';
 import {useRouteAnalysis} from '@/hooks/useRouteAnalysis';
+import {useValueWhileFocused} from '@/hooks/useValueWhileFocused';
 
 const NO_IDS: ReadonlySet<string> = new Set();
 const NO_ITEMS: readonly never[] = [];
@@ -72,10 +73,9 @@ export function useMapOverlays(
   );
   const {formatLimit} = useFormatters();
 
-  return useMemo(
-    () =>
-      viewport &&
-      buildMapOverlays({
+  const latestInput = useMemo(
+    (): OverlayInput | null =>
+      viewport && {
         viewport,
         coveredInsets,
         layerSettings,
@@ -99,7 +99,7 @@ export function useMapOverlays(
             / ft/g,
             '',
           ),
-      }),
+      },
     [
       viewport,
       coveredInsets,
@@ -121,4 +121,6 @@ export function useMapOverlays(
       formatLimit,
     ],
   );
+  const input = useValueWhileFocused(latestInput);
+  return useMemo(() => input && buildMapOverlays(input), [input]);
 }

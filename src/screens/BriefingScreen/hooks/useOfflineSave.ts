@@ -14,7 +14,7 @@ import {
 import {createChartDocument} from '@/domain/aip/aipDocument';
 import {listRouteAerodromes} from '@/domain/briefing/frequencies';
 import {getRouteKey} from '@/domain/route/route';
-import {getLegTileKeys} from '@/domain/terrain';
+import {getRouteTileKeys} from '@/domain/terrain';
 import type {Aerodrome} from '@/generated';
 import {useActiveRoute} from '@/hooks/useActiveRoute';
 import {usePlatformServices} from '@/platform/PlatformServicesContext';
@@ -24,7 +24,7 @@ export function useOfflineSave(
   knownAerodromes: Aerodrome[],
 ): () => Promise<void> {
   const {fileStorage, apiUrl} = usePlatformServices();
-  const {route, legs} = useActiveRoute();
+  const {route} = useActiveRoute();
   const downloads = useBriefingDownloads();
   const fetchResource = useFetchResource();
   const setProgress = useSetAtom(offlineProgressAtom);
@@ -36,7 +36,7 @@ export function useOfflineSave(
       ...downloads,
       async terrain() {
         const {body} = await fetchResource(TERRAIN_RESOURCE);
-        const tileKeys = legs.flatMap(({from, to}) => getLegTileKeys(from, to));
+        const tileKeys = getRouteTileKeys(route.points);
         await storePriorityTiles(fileStorage, apiUrl, body, tileKeys);
       },
       async aerodromes() {
