@@ -7,7 +7,6 @@ import {
   getPlanDay,
   isWideNotamArea,
   startsAtSurface,
-  type VerticalLimits,
   type ZoneValidity,
   type ZoneVolume,
 } from '@/domain/airspace';
@@ -17,8 +16,6 @@ import {useFormatters} from '@/hooks/useFormatters';
 import {useNow} from '@/hooks/useNow';
 
 export interface ZoneText {
-  /** `GND–2,500 ft` */
-  formatLimits(limits: VerticalLimits): string;
   /** `08:00–16:00Z`, with dates outside the current plan day. */
   formatPeriod(period: TimeWindow): string;
   /** `Class D · ATC clearance required · Tower 123.255` */
@@ -73,7 +70,6 @@ export function useZoneText(): ZoneText {
   }
 
   const text: ZoneText = {
-    formatLimits,
     formatPeriod({fromMs, toMs}) {
       if (toMs === Infinity) {
         return t('period.openEnded', {time: formatUtcDateTime(fromMs, nowMs)});

@@ -16,6 +16,11 @@ import {ProfileBody} from './ProfileBody';
 import {ProfileHeader} from './ProfileHeader';
 import {useProfileAnalysis} from './useProfileAnalysis';
 
+/** The map continues under the panel's rounded corners. */
+export const PROFILE_OVERLAP = 20;
+/** In a lower landscape window, a panel under the map would leave no map. */
+export const MIN_HEIGHT_FOR_BOTTOM_PROFILE = 520;
+
 interface ProfilePanelProps {
   aircraft?: ProfileAircraft;
   /** For Fly mode: a lower plot, and no change of altitudes. */

@@ -154,6 +154,14 @@ it('says that airspace is not checked without airspace data', async () => {
   ).toBeOnTheScreen();
 });
 
+it('says that NOTAM areas are missing while their source fails', async () => {
+  await renderFlight({routes: {'/notams': failWithNetworkError}});
+  emitFix(400);
+  expect(
+    await screen.findByText('Missing or outdated: NOTAM areas'),
+  ).toBeOnTheScreen();
+});
+
 it('says that airspace is not checked outside Poland', async () => {
   await renderFlight({hasRoute: false});
   emitFix(0, {lat: 49.5, lon: 16});

@@ -3,7 +3,11 @@ import {type ReactElement, useState} from 'react';
 import {ScrollView, StatusBar, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {ProfilePanel} from '@/components/profile/ProfilePanel';
+import {
+  MIN_HEIGHT_FOR_BOTTOM_PROFILE,
+  PROFILE_OVERLAP,
+  ProfilePanel,
+} from '@/components/profile/ProfilePanel';
 import {mergeClassNames} from '@/utils/mergeClassNames';
 
 import type {FlySheet} from './flySheet';
@@ -17,10 +21,6 @@ import {NavigationStrip} from './sections/NavigationStrip';
 
 const SHEETS = {ZONES: ZonePeekSheet, NEAREST: NearestSheet, ROUTE: RouteSheet};
 
-/** The map continues under the profile's rounded corners. */
-const PROFILE_OVERLAP = 20;
-/** In a lower landscape window, the strips and the profile lie beside the map. */
-const MIN_STACKED_HEIGHT = 520;
 const MIN_WIDTH_FOR_LARGE_VALUES = 390;
 
 export default function FlyScreen(): ReactElement {
@@ -30,7 +30,7 @@ export default function FlyScreen(): ReactElement {
   const isFocused = useIsFocused();
   const [sheet, setSheet] = useState<FlySheet | null>(null);
   const {aircraft, activeLeg, guidance} = flight;
-  const hasSidebar = width > height && height < MIN_STACKED_HEIGHT;
+  const hasSidebar = width > height && height < MIN_HEIGHT_FOR_BOTTOM_PROFILE;
   const isProfileUnderMap = activeLeg !== null && !hasSidebar;
   // Without a sidebar, the lower strip covers the home bar.
   const homeBarInset = hasSidebar ? insets.bottom : 0;

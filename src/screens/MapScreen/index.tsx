@@ -4,16 +4,15 @@ import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {activeRouteAtom} from '@/atoms/route';
-import {ProfilePanel} from '@/components/profile/ProfilePanel';
+import {
+  MIN_HEIGHT_FOR_BOTTOM_PROFILE,
+  PROFILE_OVERLAP,
+  ProfilePanel,
+} from '@/components/profile/ProfilePanel';
 import {mergeClassNames} from '@/utils/mergeClassNames';
 
 import {MainMenu} from './sections/MainMenu';
 import {PlanningMap} from './sections/PlanningMap';
-
-/** The map continues under the profile's rounded corners. */
-const PROFILE_OVERLAP = 20;
-/** In a lower window, a profile under the map would leave no map. */
-const MIN_HEIGHT_FOR_BOTTOM_PROFILE = 520;
 
 export default function MapScreen(): ReactElement {
   const {width, height} = useWindowDimensions();

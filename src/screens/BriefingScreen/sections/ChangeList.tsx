@@ -43,7 +43,7 @@ export function ChangeList({
         name: zone.name,
         detail: [
           period && zoneText.formatPeriod(period),
-          zoneText.formatLimits(limits),
+          formatters.formatLimits(limits),
         ]
           .filter(Boolean)
           .join(' · '),

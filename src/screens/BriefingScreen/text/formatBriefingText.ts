@@ -70,7 +70,7 @@ function listNavigationLog(
 }
 
 function listCrossings({analysis}: Briefing, locale: BriefingLocale): string[] {
-  const {translateAirspace, zoneText} = locale;
+  const {translateAirspace, formatters, zoneText} = locale;
   return analysis.legs.flatMap(({leg, crossings}) =>
     crossings.flatMap(crossing => {
       const {severity, zone, volume, activity} = crossing;
@@ -82,7 +82,7 @@ function listCrossings({analysis}: Briefing, locale: BriefingLocale): string[] {
       );
       return [
         `${label}: ${describeCrossing(crossing, analysis, locale)}`,
-        zoneText.formatLimits(zone),
+        formatters.formatLimits(zone),
         volume
           ? zoneText.describeVolume(volume, zone, leg.endMs)
           : zoneText.describeReason(activity.reason, leg.endMs),

@@ -23,8 +23,8 @@ export function ZoneAlertBanner({
   onAcknowledge,
 }: Props): ReactElement {
   const {t} = useTranslation(['fly', 'airspace']);
-  const {formatMinutes, formatAltitude} = useFormatters();
-  const {formatLimits, describeVolume} = useZoneText();
+  const {formatMinutes, formatAltitude, formatLimits} = useFormatters();
+  const {describeVolume} = useZoneText();
   const nowMs = useNow();
   const frequency = zone.frequencies.at(0);
 

@@ -12,6 +12,7 @@ import {
 import type {AircraftState} from '@/domain/flightTracking';
 import {getDistanceToBoundaryNm} from '@/domain/geo';
 import {findUnlocatedReservations} from '@/domain/routeAnalysis';
+import {useArePlansOutdated} from '@/hooks/useArePlansOutdated';
 import {useFormatters} from '@/hooks/useFormatters';
 import {useNotamAreaGap} from '@/hooks/useNotamAreaGap';
 
@@ -30,6 +31,7 @@ export function NearbyZoneList({
 }: Props): ReactElement {
   const {t} = useTranslation(['fly', 'airspace']);
   const areNotamsMissing = useNotamAreaGap() !== null;
+  const arePlansOutdated = useArePlansOutdated();
   const {formatDistance} = useFormatters();
   const view = usePresentPlanView();
   const nearbyZones = findZonesNear(index, position, ZONE_PEEK_RADIUS_NM);
@@ -53,6 +55,9 @@ export function NearbyZoneList({
   return (
     <>
       {!isCovered && <Notice className="mb-2" message={t('gap.OUTSIDE_FIR')} />}
+      {arePlansOutdated && (
+        <Notice className="mb-2" message={t('airspace:route.outdatedPlan')} />
+      )}
       {areNotamsMissing && (
         <Notice className="mb-2" message={t('airspace:route.noNotams')} />
       )}

@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {settingsAtom} from '@/atoms/settings';
+import {UncheckedLayersCaption} from '@/components/maps/UncheckedLayersCaption';
 import {useAirspace} from '@/hooks/useAirspace';
 import {useFormatters} from '@/hooks/useFormatters';
 
@@ -69,6 +70,7 @@ export function Banners({
           />
         </Banner>
       )}
+      <UncheckedLayersCaption showsWeather={false} />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import {useAtomValue} from 'jotai';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type {ReactElement} from 'react';
@@ -8,10 +9,10 @@ import {useNavPoints} from '@/api/useNavPoints';
 import type {Resource} from '@/api/useResource';
 import {useUsePlans} from '@/api/useUsePlans';
 import {useZones} from '@/api/useZones';
+import {mapLayersAtom} from '@/atoms/mapLayers';
 import {CachedDataNotice} from '@/components/CachedDataNotice';
+import {UncheckedLayersCaption} from '@/components/maps/UncheckedLayersCaption';
 import {Notice} from '@/components/Notice';
-
-import {UncheckedLayersCaption} from './UncheckedLayersCaption';
 
 const CLASS_NAME = 'mt-1 max-w-[420px] border border-outline';
 
@@ -22,6 +23,7 @@ function isMissing({asOfMs, data, failure}: Resource<unknown>): boolean {
 /** An empty map must never pass for empty airspace, so missing and outdated data is named. */
 export function DataStatus(): ReactElement | null {
   const {t} = useTranslation(['map', 'common']);
+  const {showsWeather} = useAtomValue(mapLayersAtom);
   const zones = useZones();
   const plans = useUsePlans();
   const datasets: Resource<unknown>[] = [
@@ -73,6 +75,6 @@ export function DataStatus(): ReactElement | null {
       resource={{...outdated, refetch}}
     />
   ) : (
-    <UncheckedLayersCaption />
+    <UncheckedLayersCaption showsWeather={showsWeather} />
   );
 }

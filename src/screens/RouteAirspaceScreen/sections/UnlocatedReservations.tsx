@@ -10,6 +10,7 @@ import {
   getReservationLimits,
   type Reservation,
 } from '@/domain/airspace';
+import {useFormatters} from '@/hooks/useFormatters';
 
 /** Reservations that the use plan publishes without geometry. */
 export function UnlocatedReservations({
@@ -18,7 +19,8 @@ export function UnlocatedReservations({
   reservations: Reservation[];
 }): ReactElement | null {
   const {t} = useTranslation('airspace');
-  const {formatLimits, formatPeriod} = useZoneText();
+  const {formatLimits} = useFormatters();
+  const {formatPeriod} = useZoneText();
 
   if (reservations.length === 0) {
     return null;

@@ -1,4 +1,3 @@
-import {useAtomValue} from 'jotai';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -6,21 +5,25 @@ import {View} from 'react-native';
 import {useNotams} from '@/api/useNotams';
 import type {Resource} from '@/api/useResource';
 import {useSigmets} from '@/api/useSigmets';
-import {mapLayersAtom} from '@/atoms/mapLayers';
-import {MapCaption} from '@/components/maps/MapCaption';
 import {isWeatherListCurrent} from '@/domain/weather/freshness';
 import {useArePlansOutdated} from '@/hooks/useArePlansOutdated';
 import {useNotamAreaGap} from '@/hooks/useNotamAreaGap';
 import {useNow} from '@/hooks/useNow';
+
+import {MapCaption} from './MapCaption';
 
 function hasResult({data, failure}: Resource<unknown>): boolean {
   return data !== undefined || failure !== null;
 }
 
 /** Names the layers whose source is missing or old, because they would otherwise look empty. */
-export function UncheckedLayersCaption(): ReactElement | null {
+export function UncheckedLayersCaption({
+  showsWeather,
+}: {
+  showsWeather: boolean;
+}): ReactElement | null {
   const {t} = useTranslation('map');
-  const {showsWeather} = useAtomValue(mapLayersAtom);
+
   const arePlansOutdated = useArePlansOutdated();
   const notams = useNotams();
   const notamGap = useNotamAreaGap();
