@@ -81,7 +81,7 @@ it('re-renders no zone overlay for a fix', async () => {
     'airspace',
     'markers',
     'live',
-  ].map(getLayer);
+  ].map(getMapLayer);
 
   [401, 402, 403].forEach(second => emitFix(second));
 
