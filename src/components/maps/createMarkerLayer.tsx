@@ -1,5 +1,4 @@
 import type {TFunction} from 'i18next';
-import {match} from 'ts-pattern';
 
 import type {MarkerOverlay} from '@/domain/mapOverlays';
 import type {MapLayer, MapMarker} from '@/platform/MapView';
@@ -22,46 +21,42 @@ function getAccessibilityLabel(
   marker: MarkerOverlay,
   t: TFunction<['map', 'search']>,
 ): string {
-  return match(marker)
-    .with({kind: 'aerodrome'}, ({aerodrome, station, hasFuel}) =>
-      [
-        aerodrome.icao,
-        aerodrome.name,
-        station?.label,
-        hasFuel && t('markers.fuel'),
+  switch (marker.kind) {
+    case 'aerodrome':
+      return [
+        marker.aerodrome.icao,
+        marker.aerodrome.name,
+        marker.station?.label,
+        marker.hasFuel && t('markers.fuel'),
       ]
         .filter(Boolean)
-        .join(', '),
-    )
-    .with(
-      {kind: 'navPoint'},
-      ({navPoint, label}) =>
-        `${t(`search:pointKind.${navPoint.kind}`)} ${label}`,
-    )
-    .with({kind: 'routePoint'}, ({pointIndex, label}) =>
-      t('markers.routePoint', {number: pointIndex + 1, label}),
-    )
-    .with({kind: 'legHandle'}, ({legIndex}) =>
-      t('markers.legHandle', {number: legIndex + 1}),
-    )
-    .with({kind: 'areaLabel'}, ({lines}) => lines.join(', '))
-    .exhaustive();
+        .join(', ');
+    case 'navPoint':
+      return `${t(`search:pointKind.${marker.navPoint.kind}`)} ${marker.label}`;
+    case 'routePoint':
+      return t('markers.routePoint', {
+        number: marker.pointIndex + 1,
+        label: marker.label,
+      });
+    case 'legHandle':
+      return t('markers.legHandle', {number: marker.legIndex + 1});
+    case 'areaLabel':
+      return marker.lines.join(', ');
+  }
 }
 
 /** What decides the marker's look beyond its label text and layout. */
 function getSymbolKey(marker: MarkerOverlay, cameraHeadingDeg: number): string {
-  return match(marker)
-    .with(
-      {kind: 'aerodrome'},
-      ({aerodrome, station}) =>
-        `${aerodrome.kind} ${station?.tone} ${cameraHeadingDeg}`,
-    )
-    .with(
-      {kind: 'navPoint'},
-      ({navPoint}) => `${navPoint.compulsory} ${navPoint.navaidType}`,
-    )
-    .with({kind: 'areaLabel'}, ({isInactive}) => `${isInactive}`)
-    .otherwise(() => '');
+  switch (marker.kind) {
+    case 'aerodrome':
+      return `${marker.aerodrome.kind} ${marker.station?.tone} ${cameraHeadingDeg}`;
+    case 'navPoint':
+      return `${marker.navPoint.compulsory} ${marker.navPoint.navaidType}`;
+    case 'areaLabel':
+      return `${marker.isInactive}`;
+    default:
+      return '';
+  }
 }
 
 function createMarker(

@@ -1,4 +1,9 @@
-import {type ReactElement, useCallback, useState} from 'react';
+import {
+  type ReactElement,
+  useCallback,
+  useDeferredValue,
+  useState,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 
@@ -58,6 +63,8 @@ export function ProfileBody({
 }: ProfileBodyProps): ReactElement {
   const {t} = useTranslation('airspace');
   const {applyEdit} = useRouteEditor();
+  // The chart is laid out in a frame of its own, after the map has shown the edit.
+  const chartAnalysis = useDeferredValue(analysis);
   const viewport = useProfileViewport();
   const plotHeight = Math.max(
     minPlotHeight,
@@ -86,7 +93,7 @@ export function ProfileBody({
         }>
         {width > 0 && (
           <ProfileChart
-            analysis={analysis}
+            analysis={chartAnalysis}
             width={width}
             plotHeight={plotHeight}
             viewport={viewport}
