@@ -1,5 +1,6 @@
 import {useAtomValue} from 'jotai';
 import {
+  useDeferredValue,
   useImperativeHandle,
   useMemo,
   useState,
@@ -92,7 +93,7 @@ export function AirspaceMap({ref, ...props}: AirspaceMapProps): ReactElement {
   const activeRoute = useAtomValue(activeRouteAtom);
   const routePoints = (props.route ?? activeRoute).points;
   const [defaultFit] = useState(initialCamera ? null : POLAND_FIT);
-  const [dragCount, setDragCount] = useState(0);
+  const [latestDragCount, setDragCount] = useState(0);
   const camera = useMapCamera(
     initialCamera ?? POLAND_CAMERA,
     props.fit === undefined ? defaultFit : props.fit,
@@ -102,8 +103,10 @@ export function AirspaceMap({ref, ...props}: AirspaceMapProps): ReactElement {
 
   const areAerodromesPressable = props.onAerodromePress !== undefined;
   const arePointsPressable = props.onPointPress !== undefined;
+  // Deferred like the overlays, with which they must change together.
+  const dragCount = useDeferredValue(latestDragCount);
   const {zoom, headingDeg: cameraHeadingDeg} =
-    viewport?.camera ?? POLAND_CAMERA;
+    useDeferredValue(viewport)?.camera ?? POLAND_CAMERA;
   const airspaceLayer = useMemo(
     () => overlays && createAirspaceLayer(overlays, zoom, colors),
     [overlays, zoom, colors],

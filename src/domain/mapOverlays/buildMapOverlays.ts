@@ -1,8 +1,9 @@
+import {getZoneBoundingBox} from '@/domain/airspace';
 import {doBoundingBoxesIntersect, getGeometryBoundingBox} from '@/domain/geo';
 
 import {isEquipmentZone} from './equipmentZones';
 import {SYMBOL_SIZE} from './labelMetrics';
-import {MarkerPlacer} from './markerPlacer';
+import {MARKER_MARGIN_PT, MarkerPlacer} from './markerPlacer';
 import type {
   AreaShapes,
   MapOverlays,
@@ -59,11 +60,13 @@ function placeMarkers(
   zones: ZoneOverlay[],
   areas: AreaShapes[],
 ): MarkerOverlay[] {
+  const bounds = getViewportBounds(input.viewport, MARKER_MARGIN_PT);
   // The faint edges of inactive zones are too many to avoid, and text stays legible over them.
   const strongEdges = [
     ...zones.filter(
-      ({state, isSelected}) =>
-        isSelected || state === 'ACTIVE' || state === 'UNKNOWN',
+      ({zone, state, isSelected}) =>
+        (isSelected || state === 'ACTIVE' || state === 'UNKNOWN') &&
+        doBoundingBoxesIntersect(getZoneBoundingBox(zone), bounds),
     ),
     ...areas,
   ].flatMap(({shapes}) =>

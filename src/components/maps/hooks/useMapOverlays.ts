@@ -1,5 +1,5 @@
 import {useAtomValue} from 'jotai';
-import {useMemo} from 'react';
+import {useDeferredValue, useMemo} from 'react';
 
 import {useAerodromes} from '@/api/useAerodromes';
 import {useNavPoints} from '@/api/useNavPoints';
@@ -121,6 +121,7 @@ export function useMapOverlays(
       formatLimit,
     ],
   );
-  const input = useValueWhileFocused(latestInput);
+  // Deferred, so that an edit shows its route line and totals first.
+  const input = useDeferredValue(useValueWhileFocused(latestInput));
   return useMemo(() => input && buildMapOverlays(input), [input]);
 }
