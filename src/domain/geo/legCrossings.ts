@@ -23,7 +23,6 @@ export type PreparedLeg = {
 
 /** A ring edge is straight in degrees; over this span it is within 2 m of a great circle. */
 const MAX_EDGE_DEG = 0.08;
-const EDGES_PER_CHUNK = 16;
 
 function toVector(lat: number, lon: number): Vector {
   const latRad = toRadians(lat);
@@ -63,13 +62,11 @@ function toDenseVertices(ring: Ring): Vector[] {
 
 function toChunks(ring: Ring): EdgeChunk[] {
   const ringVertices = toDenseVertices(ring);
+  // A leg tests every chunk and scans about three, so this size makes both costs equal.
+  const edgesPerChunk = Math.ceil(Math.sqrt(ringVertices.length / 3));
   const chunks: EdgeChunk[] = [];
-  for (
-    let first = 0;
-    first < ringVertices.length - 1;
-    first += EDGES_PER_CHUNK
-  ) {
-    const vertices = ringVertices.slice(first, first + EDGES_PER_CHUNK + 1);
+  for (let first = 0; first < ringVertices.length - 1; first += edgesPerChunk) {
+    const vertices = ringVertices.slice(first, first + edgesPerChunk + 1);
     const {x, y, z} = vertices[Math.floor(vertices.length / 2)];
     const distances = vertices.map(vertex =>
       Math.hypot(vertex.x - x, vertex.y - y, vertex.z - z),

@@ -42,6 +42,14 @@ export type OverlayOptions = Partial<
   planView?: PlanView;
 };
 
+/** Keeps its identity through clock ticks and altitude edits that leave the same conflicts. */
+function useConflictZoneIds(): ReadonlySet<string> {
+  const idsJson = JSON.stringify([
+    ...(useRouteAnalysis()?.conflictZoneIds ?? NO_IDS),
+  ]);
+  return useMemo(() => new Set<string>(JSON.parse(idsJson)), [idsJson]);
+}
+
 /** `null` before the first layout. */
 export function useMapOverlays(
   viewport: Viewport | null,
@@ -63,7 +71,7 @@ export function useMapOverlays(
   const {index: zoneIndex} = useAirspace();
   const selectedPlanView = usePlanView();
   const planView = planViewOverride ?? selectedPlanView;
-  const conflictZoneIds = useRouteAnalysis()?.conflictZoneIds ?? NO_IDS;
+  const conflictZoneIds = useConflictZoneIds();
   const aerodromes = useAerodromes().data?.aerodromes ?? NO_ITEMS;
   const publishedPoints = useNavPoints().data?.navPoints ?? NO_ITEMS;
   const userPoints = useAtomValue(userPointsAtom);
