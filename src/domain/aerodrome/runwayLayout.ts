@@ -15,7 +15,11 @@ export interface RunwayShape {
   lateralOffset: number;
 }
 
-function getHeadingDeg({trueHeadingDeg, designator}: Runway): number | null {
+/** Without a true heading, the designator gives it to about 10°. `null` for a helipad. */
+export function getRunwayHeadingDeg({
+  trueHeadingDeg,
+  designator,
+}: Runway): number | null {
   const number = /^\d{1,2}/.exec(designator)?.[0];
   return trueHeadingDeg ?? (number === undefined ? null : Number(number) * 10);
 }
@@ -29,7 +33,7 @@ export function layOutRunways(runways: Runway[]): RunwayShape[] {
   const maxLengthM = Math.max(1, ...runways.map(runway => runway.lengthM ?? 0));
   const directedRunways = runways
     .flatMap(runway => {
-      const headingDeg = getHeadingDeg(runway);
+      const headingDeg = getRunwayHeadingDeg(runway);
       return headingDeg === null ? [] : [{runway, headingDeg}];
     })
     .sort(

@@ -30,7 +30,7 @@ export function getGeometryBoundingBox(geometry: AreaGeometry): BoundingBox {
 }
 
 /** Whether the edge crosses the ray that runs east from `lon`, `lat` (even-odd rule). */
-export function crossesEastwardRay(
+function crossesEastwardRay(
   start: number[],
   end: number[],
   lon: number,

@@ -4,7 +4,7 @@ import type {Size} from './viewport';
 export const LABEL_FONT_SIZE = 11;
 export const LABEL_LINE_HEIGHT = 14;
 export const ROUTE_LABEL_FONT_SIZE = 12;
-export const ROUTE_LABEL_HEIGHT = 22;
+const ROUTE_LABEL_HEIGHT = 22;
 export const BADGE_FONT_SIZE = 9;
 export const BADGE_GAP = 2;
 export const FUEL_BADGE_SIZE = 14;

@@ -141,7 +141,7 @@ export function getViewportBounds(
 }
 
 /** The size of `bounds` at zoom 0. */
-export function getWorldSize(bounds: BoundingBox): Size {
+function getWorldSize(bounds: BoundingBox): Size {
   const topLeft = toWorldPoint({lat: bounds.north, lon: bounds.west});
   const bottomRight = toWorldPoint({lat: bounds.south, lon: bounds.east});
   return {width: bottomRight.x - topLeft.x, height: bottomRight.y - topLeft.y};

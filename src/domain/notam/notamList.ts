@@ -1,4 +1,5 @@
 import type {Leg} from '@/domain/route/legs';
+import {compareCodes} from '@/domain/text';
 import type {Notam} from '@/generated';
 
 import {getNotamCategory, NOTAM_CATEGORIES} from './category';
@@ -65,9 +66,4 @@ export function getLocalizedNotam(
   return language === 'pl' && notam.textPl !== null
     ? {id: notam.idPl ?? notam.id, text: notam.textPl}
     : {id: notam.id, text: notam.text};
-}
-
-/** Compares by code unit; `localeCompare` is slow on Hermes. */
-function compareCodes(a: string, b: string): number {
-  return a < b ? -1 : Number(a > b);
 }

@@ -1,9 +1,10 @@
-import type {
-  AirspaceZone,
-  NotamAnnouncement,
-  NotamOutline,
-  Plan,
-  VerticalLimits,
+import {
+  type AirspaceZone,
+  type NotamAnnouncement,
+  type NotamOutline,
+  type Plan,
+  UNLIMITED_FT,
+  type VerticalLimits,
 } from '@/domain/airspace';
 import type {Geometry, Notam, ZoneType} from '@/generated';
 
@@ -19,7 +20,6 @@ const HEADING_END_PATTERN = /\bEXC|\d{6}/;
 const DESIGNATOR_STEM_PATTERN = /^EP[A-Z]+\d+/;
 /** A wider Q-line circle says too little about where the activity is. */
 const MAX_APPROXIMATE_RADIUS_NM = 10;
-const UNLIMITED_FT = 99_900;
 
 const ZONE_TYPES_BY_SUBJECT: Partial<Record<string, ZoneType>> = {
   RP: 'P',

@@ -1,5 +1,5 @@
 /** Second and third letters of a Q-code (ICAO Doc 8400) that have a title of their own. */
-export const Q_SUBJECTS = [
+const Q_SUBJECTS = [
   'AC',
   'AD',
   'AE',
@@ -84,7 +84,7 @@ export const Q_SUBJECTS = [
 ] as const;
 
 /** The second letter alone, for every other subject. */
-export const Q_SUBJECT_GROUPS = [
+const Q_SUBJECT_GROUPS = [
   'A',
   'C',
   'F',
@@ -101,7 +101,7 @@ export const Q_SUBJECT_GROUPS = [
 ] as const;
 
 /** Fourth and fifth letters that add something to the title. */
-export const Q_CONDITIONS = [
+const Q_CONDITIONS = [
   'AH',
   'AK',
   'AP',

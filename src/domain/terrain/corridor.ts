@@ -16,7 +16,7 @@ import {
   VOID_ELEVATION,
 } from './terrain';
 
-export const MSA_RADIUS_NM = 5;
+const MSA_RADIUS_NM = 5;
 const MSA_CLEARANCE_FT = 1000;
 const MSA_STEP_FT = 100;
 

@@ -79,7 +79,7 @@ export function useMapOverlays(
     () => [...userPoints, ...publishedPoints],
     [userPoints, publishedPoints],
   );
-  const {formatLimit} = useFormatters();
+  const {formatLimits} = useFormatters();
 
   const latestInput = useMemo(
     (): OverlayInput | null =>
@@ -102,11 +102,7 @@ export function useMapOverlays(
         routePoints,
         isRouteEditable,
         // As on a chart, feet go without their unit.
-        formatZoneLimits: ({lowerFt, lowerRef, upperFt, upperRef}) =>
-          `${formatLimit(lowerFt, lowerRef)}–${formatLimit(upperFt, upperRef)}`.replace(
-            / ft/g,
-            '',
-          ),
+        formatZoneLimits: limits => formatLimits(limits).replace(/ ft/g, ''),
       },
     [
       viewport,
@@ -126,7 +122,7 @@ export function useMapOverlays(
       highlightedGeometry,
       routePoints,
       isRouteEditable,
-      formatLimit,
+      formatLimits,
     ],
   );
   // Deferred, so that an edit shows its route line and totals first.
