@@ -183,7 +183,7 @@ async fn sigterm_finishes_open_request_and_closes_event_streams(pool: PgPool) {
 
     let (response, ()) = tokio::join!(server.get("/aerodromes"), async {
         wait_for_blocked_query(&pool, "aerodrome_corrections").await;
-        server.send_sigterm().await;
+        server.send_signal("TERM").await;
         wait_until("the port closes", async || {
             TcpStream::connect(&server.address).await.is_err()
         })
@@ -223,4 +223,21 @@ async fn names_setting_that_prevents_start(pool: PgPool) {
             "{name}: {message}"
         );
     }
+}
+
+#[sqlx::test]
+async fn keeps_refreshing_after_stall_longer_than_poll_interval(pool: PgPool) {
+    let app = start_with_providers(pool).await;
+    let server = ServerProcess::start(&app, &[("REFRESH_INTERVAL_SECONDS", "1")]).await;
+    wait_for_import(&server, "/zones").await;
+
+    server.send_signal("STOP").await;
+    tokio::time::sleep(Duration::from_secs(4)).await;
+    let request_count = app.count_provider_requests(AIRSPACE_PATH).await;
+    server.send_signal("CONT").await;
+
+    wait_until("three more refreshes start", async || {
+        app.count_provider_requests(AIRSPACE_PATH).await >= request_count + 3
+    })
+    .await;
 }

@@ -36,7 +36,7 @@ describe.each(Object.entries(FLIGHT_PLAN_FILES))('%s', (_format, text) => {
     ['UTF-16LE', Buffer.from(`\uFEFF${text}`, 'utf16le')],
     ['UTF-16BE', Buffer.from(`\uFEFF${text}`, 'utf16le').swap16()],
     ['a leading blank line', Buffer.from(`\n${text}`)],
-    ['single quotes', Buffer.from(text.replace(/="([^"]*)"/g, "='$1'"))],
+    ['single quotes', Buffer.from(text.replace(/[=]"([^"]*)"/g, "='$1'"))],
     [
       'a namespace prefix',
       Buffer.from(text.replace(/<(\/?)(?=[A-Za-z])/g, '<$1ns:')),

@@ -64,8 +64,8 @@ impl ServerProcess {
         self.child.kill().await.unwrap();
     }
 
-    pub async fn send_sigterm(&self) {
-        let script = format!("kill -TERM {}", self.child.id().unwrap());
+    pub async fn send_signal(&self, signal_name: &str) {
+        let script = format!("kill -{signal_name} {}", self.child.id().unwrap());
         assert!(
             Command::new("sh")
                 .args(["-c", &script])
