@@ -164,6 +164,7 @@ test('a whole flight with a zone alert, a wide turn, an outage, an off-course st
     expect(await page.evaluate(() => window.flightSimulator.isWatching())).toBe(
       false,
     );
+    await expect(getButton(page, 'Route point 4, EPNT')).toBeVisible();
   });
 });
 

@@ -48,7 +48,7 @@ test('acceptance 9: an imported file is previewed, then drawn and centred', asyn
   await expect(getPlanButton(page)).toContainText('EPGD → EPBY');
   for (const {name} of FILE_POINTS) {
     await expect(
-      page.getByRole('button', {name: new RegExp(`^${name}`)}),
+      page.getByRole('button', {name: new RegExp(`^Route point \\d, ${name}`)}),
     ).toBeInViewport();
   }
 });

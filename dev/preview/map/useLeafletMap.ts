@@ -78,7 +78,9 @@ export function useLeafletMap(
     setMap(leafletMap);
     return () => {
       mountedMap.current = null;
-      leafletMap.remove();
+      leafletMap.stop();
+      // Leaflet's canvas can have an uncancellable redraw queued, which throws once the map is removed.
+      requestAnimationFrame(() => leafletMap.remove());
     };
   }, [element, getCamera, moveCamera]);
 

@@ -25,6 +25,7 @@ async function servePreviewFile(route: Route): Promise<void> {
 /** The connection between one browser context and the API. Other contexts are not affected. */
 export class Network {
   private isOffline = false;
+  private faults: FaultsInput | null = null;
   private readonly eventSockets = new Set<WebSocketRoute>();
 
   constructor(private readonly context: BrowserContext) {}
@@ -48,7 +49,10 @@ export class Network {
     this.isOffline = true;
     // Chromium counts a page served by `route.fulfill` as public, so it needs this to reach the local API.
     await this.context.grantPermissions(['local-network-access']);
-    await this.context.route(isPreviewUrl, servePreviewFile);
+    // The route stays installed: removing it would race with a request that it is serving.
+    await this.context.route(isPreviewUrl, route =>
+      this.isOffline ? servePreviewFile(route) : route.fallback(),
+    );
     await this.context.setOffline(true);
     await Promise.all([...this.eventSockets].map(socket => socket.close()));
     this.eventSockets.clear();
@@ -57,14 +61,17 @@ export class Network {
   async goOnline(): Promise<void> {
     this.isOffline = false;
     await this.context.setOffline(false);
-    await this.context.unroute(isPreviewUrl, servePreviewFile);
   }
 
   /** The delay, 503 and 401 switches of the fakes, in front of the real server. `{}` clears them. */
   async setFaults(faults: FaultsInput): Promise<void> {
-    const {delayMs, status, pathPrefix} = faultsSchema.parse(faults);
-    await this.context.unroute(isRemoteUrl);
+    const isRouteInstalled = this.faults !== null;
+    this.faults = faults;
+    if (isRouteInstalled) {
+      return;
+    }
     await this.context.route(isRemoteUrl, async route => {
+      const {delayMs, status, pathPrefix} = faultsSchema.parse(this.faults);
       if (!new URL(route.request().url()).pathname.startsWith(pathPrefix)) {
         return route.fallback();
       }
