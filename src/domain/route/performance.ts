@@ -24,6 +24,16 @@ export function resolvePerformance(
   };
 }
 
+/** A new route has no overrides, and keeps the current route's aircraft unless that was deleted. */
+export function getNewRouteDefaults(aircraft: Aircraft | null): {
+  aircraftId: string | null;
+  altitudeFt: number;
+} {
+  return aircraft && !aircraft.isDeleted
+    ? {aircraftId: aircraft.id, altitudeFt: aircraft.defaultAltFt}
+    : {aircraftId: null, altitudeFt: DEFAULT_ALTITUDE_FT};
+}
+
 /** The altitude that all legs share, or null when they differ. */
 export function getCommonAltitudeFt(
   {legAltitudesFt}: Route,

@@ -3,7 +3,7 @@ import {match} from 'ts-pattern';
 import type {Aircraft} from '@/domain/aircraft/aircraft';
 
 import {deletePoint, insertPoint, movePoint, reversePath} from './pathEdits';
-import {resolvePerformance} from './performance';
+import {getNewRouteDefaults, resolvePerformance} from './performance';
 import {type Route, type RoutePoint, createEmptyRoute} from './route';
 import {type RouteRefusal, validateRoute} from './validateRoute';
 
@@ -44,7 +44,7 @@ function startNewRoute(route: Route, context: RouteEditContext): Route {
   const aircraft = resolvePerformance(route, context.fleet).aircraft;
   return {
     ...createEmptyRoute(context.newRouteId, context.nowMs),
-    aircraftId: aircraft && !aircraft.isDeleted ? aircraft.id : null,
+    aircraftId: getNewRouteDefaults(aircraft).aircraftId,
   };
 }
 
@@ -74,7 +74,7 @@ function getChanges(
   context: RouteEditContext,
 ): Partial<Route> {
   const {fleet} = context;
-  const {defaultAltitudeFt} = resolvePerformance(route, fleet);
+  const {aircraft, defaultAltitudeFt} = resolvePerformance(route, fleet);
   return match<RouteEdit, Partial<Route>>(edit)
     .with({type: 'appendPoints'}, ({points}) => {
       const allPoints = [...route.points, ...points];
@@ -121,10 +121,7 @@ function getChanges(
     .with({type: 'setTakeOff'}, ({takeOffMs}) => ({takeOffMs}))
     .with({type: 'replaceRoute'}, ({name, points, legAltitudesFt}) => {
       const newRoute = startNewRoute(route, context);
-      const newDefaultFt = resolvePerformance(
-        newRoute,
-        fleet,
-      ).defaultAltitudeFt;
+      const newDefaultFt = getNewRouteDefaults(aircraft).altitudeFt;
       return {
         ...newRoute,
         name,

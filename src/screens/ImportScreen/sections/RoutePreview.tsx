@@ -11,7 +11,7 @@ import {Text} from '@/components/Text';
 import type {FileRoute} from '@/domain/flightPlan/flightPlan';
 import type {PreviewPoint} from '@/domain/flightPlan/previewImport';
 import {getDistanceNm} from '@/domain/geo';
-import {DEFAULT_ALTITUDE_FT} from '@/domain/route/limits';
+import {getNewRouteDefaults} from '@/domain/route/performance';
 import {getRouteTitle} from '@/domain/route/route';
 import {useActiveRoute} from '@/hooks/useActiveRoute';
 import {useFormatters} from '@/hooks/useFormatters';
@@ -36,10 +36,7 @@ export function RoutePreview({
     resource => resource.asOfMs !== null,
   );
 
-  const defaultAltitudeFt =
-    aircraft && !aircraft.isDeleted
-      ? aircraft.defaultAltFt
-      : DEFAULT_ALTITUDE_FT;
+  const defaultAltitudeFt = getNewRouteDefaults(aircraft).altitudeFt;
   const routePoints = points.map(({point}) => point);
   const distanceNm = routePoints
     .slice(1)
